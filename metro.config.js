@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The browser build runs SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// A module runs when it is first used, which keeps backup code, charts and other tabs out of start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;
