@@ -1,0 +1,45 @@
+import { groupBy } from '../collections';
+import type { Lists } from '../records/journal';
+import type { Dream, DreamElement, DreamEmotion } from '../records/types';
+
+/** A dream with the records that belong to it. */
+export interface DreamEntry {
+  dream: Dream;
+  elements: DreamElement[];
+  emotions: DreamEmotion[];
+}
+
+export function joinDreams(
+  lists: Pick<Lists, 'dreams' | 'dreamElements' | 'dreamEmotions'>,
+): DreamEntry[] {
+  const elements = groupBy(lists.dreamElements, (element) => element.dreamId);
+  const emotions = groupBy(lists.dreamEmotions, (emotion) => emotion.dreamId);
+  return lists.dreams.map((dream) => ({
+    dream,
+    elements: elements.get(dream.id) ?? [],
+    emotions: emotions.get(dream.id) ?? [],
+  }));
+}
+
+export const labelsOf = (entry: DreamEntry): string[] => entry.elements.map(({ label }) => label);
+
+export const emotionsOf = (entry: DreamEntry): DreamEmotion['emotion'][] => [
+  ...new Set(entry.emotions.map(({ emotion }) => emotion)),
+];
+
+const HEADLINE_CHARACTERS = 60;
+
+/** The title, or the opening words of a dream that has none. */
+export function headlineOf({ title, text }: Pick<Dream, 'title' | 'text'>): string {
+  if (title.trim()) return title.trim();
+  const opening = [
+    ...text
+      .trim()
+      .slice(0, HEADLINE_CHARACTERS * 3)
+      .replace(/\s+/g, ' '),
+  ];
+  return (
+    opening.slice(0, HEADLINE_CHARACTERS).join('') +
+    (opening.length > HEADLINE_CHARACTERS ? '…' : '')
+  );
+}

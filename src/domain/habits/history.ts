@@ -1,0 +1,89 @@
+import { toDay, type Day, type DayRange, type WeekStart } from '../calendar';
+import { rangeOf, scaleOf, type Period, type PeriodScale } from '../periods';
+import { firstLoggedDay, type DayCounts } from './dayCounts';
+import type { Habit } from '../records/types';
+
+export type HabitGoal = Pick<Habit, 'period' | 'target' | 'pastTargets' | 'createdAt'>;
+
+/** The two things outside a habit that its figures depend on. */
+export interface Viewpoint {
+  today: Day;
+  weekStart: WeekStart;
+}
+
+/** A habit's logs grouped into numbered periods. Every habit figure is read from this. */
+export interface History extends Viewpoint {
+  period: Period;
+  scale: PeriodScale;
+  counts: DayCounts;
+  /** The earlier of the day the habit was created and the day of its first log. */
+  startDay: Day;
+  firstPeriod: number;
+  currentPeriod: number;
+  /** The last period that a past target still judges. */
+  lastPastTargetPeriod: number;
+  rangeOf(index: number): DayRange;
+  targetOf(index: number): number;
+  progressOf(index: number): number;
+  isMet(index: number): boolean;
+}
+
+/** The last period judged by a target that holds through `until`. */
+function lastPeriodThrough(until: Day, period: Period, scale: PeriodScale): number {
+  // A week goes by its fourth day, so that a new week start moves no week to another target.
+  return period === 'weekly' ? scale.indexOf(until - 3) : scale.indexOf(until + 1) - 1;
+}
+
+export function historyOf(
+  habit: HabitGoal,
+  counts: DayCounts,
+  { today, weekStart }: Viewpoint,
+): History {
+  const { period, target } = habit;
+  const scale = scaleOf(period, weekStart);
+  const startDay = Math.min(toDay(habit.createdAt), firstLoggedDay(counts) ?? Infinity, today);
+  const pastTargets = (habit.pastTargets ?? []).map((entry) => ({
+    lastPeriod: lastPeriodThrough(toDay(entry.until), period, scale),
+    target: entry.target,
+  }));
+
+  const targetOf = (index: number): number => {
+    for (let place = 0; place < pastTargets.length; place++) {
+      const entry = pastTargets[place];
+      if (entry && index <= entry.lastPeriod) return entry.target;
+    }
+    return target;
+  };
+
+  const { firstDay, counts: perDay } = counts;
+  // Logs dated after today, as after flying west, wait for their date.
+  const countedDays = Math.min(perDay.length, today - firstDay + 1);
+  const loggedOnDay = (day: Day): number => {
+    const place = day - firstDay;
+    return place >= 0 && place < countedDays ? (perDay[place] ?? 0) : 0;
+  };
+  const loggedInSpan = (index: number): number => {
+    const end = scale.firstDayOf(index + 1);
+    let total = 0;
+    for (let day = scale.firstDayOf(index); day < end; day++) total += loggedOnDay(day);
+    return total;
+  };
+  const loggedIn = period === 'daily' ? loggedOnDay : loggedInSpan;
+
+  return {
+    today,
+    weekStart,
+    period,
+    scale,
+    counts,
+    startDay,
+    firstPeriod: scale.indexOf(startDay),
+    currentPeriod: scale.indexOf(today),
+    lastPastTargetPeriod: pastTargets.at(-1)?.lastPeriod ?? -Infinity,
+    rangeOf: (index) => rangeOf(scale, index),
+    targetOf,
+    progressOf: (index) =>
+      period === 'daily' ? Math.min(loggedIn(index), targetOf(index)) : loggedIn(index),
+    isMet: (index) => loggedIn(index) >= targetOf(index),
+  };
+}

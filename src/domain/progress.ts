@@ -1,0 +1,16 @@
+/** Hears how much of a long job is done, from 0 to 1. */
+export type OnProgress = (share: number) => void;
+
+/** Turns "this many more records are done" into progress through `total` records. */
+export function progressThrough(total: number, onProgress?: OnProgress): (more: number) => void {
+  let done = 0;
+  return (more) => {
+    done += more;
+    onProgress?.(total === 0 ? 1 : done / total);
+  };
+}
+
+/** Reports one step of a longer job as the stretch between `from` and `to`. */
+export function stretch(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
+  return (share) => onProgress?.(from + share * (to - from));
+}

@@ -1,0 +1,52 @@
+import * as z from 'zod/mini';
+
+import { isIsoDate } from '../calendar';
+import { isClockTime, isIsoDateTime } from '../datetime';
+import { isBlank, mendSurrogates, toTag } from '../text';
+import type { RuleName } from './problems';
+
+/** A check of our own, reported under `rule`. */
+export function rule<Checked>(
+  name: RuleName,
+  holds: (value: Checked) => boolean,
+  field?: string,
+): z.core.$ZodCheck<Checked> {
+  return z.refine<Checked>(holds, { params: { rule: name }, path: field ? [field] : [] });
+}
+
+type Text = z.ZodMiniString<string>;
+
+export const anyText: Text = z.string().check(z.overwrite(mendSurrogates));
+export const textUpTo = (limit: number): Text => anyText.check(z.maxLength(limit));
+export const nameUpTo = (limit: number): Text =>
+  textUpTo(limit).check(rule('required', (text: string) => !isBlank(text)));
+
+export const id = anyText.check(rule('required', (text: string) => text !== ''));
+export const tagUpTo = (limit: number): Text =>
+  anyText.check(
+    z.overwrite(toTag),
+    z.maxLength(limit),
+    rule('required', (text: string) => text !== ''),
+  );
+
+export const date = z.string().check(rule('date', isIsoDate));
+export const dateTime = z.string().check(rule('dateTime', isIsoDateTime));
+export const clockTime = z.string().check(rule('time', isClockTime));
+export const hexColor = z
+  .string()
+  .check(rule('color', (text: string) => /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(text)));
+
+export const wholeNumber = (low: number, high: number): z.ZodMiniNumberFormat =>
+  z.int().check(z.gte(low), z.lte(high));
+
+/** Accepts `null` or absence, and gives `undefined` for both. */
+export function optional<Inner>(
+  inner: z.ZodMiniType<Inner>,
+): z.ZodMiniOptional<z.ZodMiniType<Inner | undefined>> {
+  return z.optional(
+    z.pipe(
+      z.nullable(inner),
+      z.transform((value) => value ?? undefined),
+    ),
+  );
+}

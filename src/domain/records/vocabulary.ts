@@ -1,0 +1,36 @@
+export const EMOTIONS = [
+  'joy',
+  'fear',
+  'sadness',
+  'anger',
+  'surprise',
+  'calm',
+  'shame',
+  'love',
+  'confusion',
+] as const;
+export type Emotion = (typeof EMOTIONS)[number];
+
+export const ELEMENT_KINDS = ['person', 'place', 'object', 'symbol'] as const;
+export type ElementKind = (typeof ELEMENT_KINDS)[number];
+
+export const LIFE_DOMAINS = [
+  'relationships',
+  'work',
+  'health',
+  'growth',
+  'leisure',
+  'community',
+  'spirituality',
+  'other',
+] as const;
+
+export const TASK_STATUSES = ['open', 'done', 'dropped'] as const;
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+
+export const WEEK_STARTS = ['mon', 'sun'] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+export const MAX_TARGET = 31;
+
+export const ONE_TO_FIVE: readonly number[] = [1, 2, 3, 4, 5];
