@@ -1,0 +1,21 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '.';
+import { createDeviceClock } from './clock/deviceClock';
+import { deviceFiles } from './files/deviceFiles';
+import { deviceHaptics } from './haptics/deviceHaptics';
+import { createDeviceReminders } from './reminders/deviceReminders';
+import { createRepository } from './repository/createRepository';
+import { connect } from './repository/sqlite/connect';
+import { createSqliteDatabase } from './repository/sqlite/sqliteDatabase';
+
+export function createDeviceServices(): Services {
+  return {
+    repository: createRepository(createSqliteDatabase(connect)),
+    reminders: createDeviceReminders(),
+    files: deviceFiles,
+    clock: createDeviceClock(),
+    haptics: deviceHaptics,
+    newId: randomUUID,
+  };
+}

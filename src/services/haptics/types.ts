@@ -1,0 +1,4 @@
+export interface Haptics {
+  tick(): void;
+  success(): void;
+}

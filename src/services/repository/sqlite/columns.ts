@@ -1,0 +1,112 @@
+import type { RowOf, TableName } from '../types';
+
+type Kind = 'plain' | 'boolean' | 'json';
+
+/** Each field has a column of the same name. The type makes a forgotten field a compile error. */
+const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
+  settings: {
+    id: 'plain',
+    weekStart: 'plain',
+    remindersEnabled: 'boolean',
+    theme: 'plain',
+    onboarded: 'boolean',
+  },
+  values: {
+    id: 'plain',
+    name: 'plain',
+    domain: 'plain',
+    description: 'plain',
+    importance: 'plain',
+    archived: 'boolean',
+    updatedAt: 'plain',
+  },
+  alignmentRatings: {
+    id: 'plain',
+    valueId: 'plain',
+    date: 'plain',
+    score: 'plain',
+    note: 'plain',
+    updatedAt: 'plain',
+  },
+  tasks: {
+    id: 'plain',
+    valueId: 'plain',
+    title: 'plain',
+    dueDate: 'plain',
+    actionNote: 'plain',
+    obstacle: 'plain',
+    willingness: 'plain',
+    status: 'plain',
+    completedAt: 'plain',
+    updatedAt: 'plain',
+  },
+  habits: {
+    id: 'plain',
+    name: 'plain',
+    icon: 'plain',
+    color: 'plain',
+    period: 'plain',
+    target: 'plain',
+    valueId: 'plain',
+    reminderTime: 'plain',
+    archived: 'boolean',
+    createdAt: 'plain',
+    updatedAt: 'plain',
+    position: 'plain',
+    pastTargets: 'json',
+  },
+  habitLogs: { id: 'plain', habitId: 'plain', date: 'plain', count: 'plain', createdAt: 'plain' },
+  dreams: {
+    id: 'plain',
+    date: 'plain',
+    title: 'plain',
+    text: 'plain',
+    vividness: 'plain',
+    lucid: 'boolean',
+    recurring: 'boolean',
+    reflection: 'plain',
+    createdAt: 'plain',
+    updatedAt: 'plain',
+  },
+  dreamElements: { id: 'plain', dreamId: 'plain', kind: 'plain', label: 'plain' },
+  dreamEmotions: { id: 'plain', dreamId: 'plain', emotion: 'plain', intensity: 'plain' },
+  dreamDrafts: { id: 'plain', form: 'json' },
+  moodEntries: {
+    id: 'plain',
+    timestamp: 'plain',
+    level: 'plain',
+    emotions: 'json',
+    triggers: 'json',
+    note: 'plain',
+    updatedAt: 'plain',
+  },
+};
+
+export const columnsOf = (table: TableName): string[] => Object.keys(COLUMNS[table]);
+
+/** SQL for one row as a JSON list of its columns. */
+export function rowAsJson(table: TableName): string {
+  const cells = Object.entries(COLUMNS[table]).map(([column, kind]) =>
+    kind === 'json' ? `json("${column}")` : `"${column}"`,
+  );
+  return `json_array(${cells.join(', ')})`;
+}
+
+export function encodeRows(table: TableName, rows: readonly object[]): string {
+  const columns = columnsOf(table);
+  return JSON.stringify(
+    rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column])),
+  );
+}
+
+export function decodeRows<Table extends TableName>(table: Table, json: string): RowOf[Table][] {
+  const columns = Object.entries<Kind>(COLUMNS[table]);
+  return (JSON.parse(json) as unknown[][]).map((cells) => {
+    const row: Record<string, unknown> = {};
+    columns.forEach(([column, kind], place) => {
+      const cell = cells[place];
+      if (cell !== null) row[column] = kind === 'boolean' ? cell === 1 : cell;
+    });
+    return row as unknown as RowOf[Table];
+  });
+}
