@@ -1,0 +1,101 @@
+import { upsertById } from '@/domain/collections';
+import { habitFromForm, type HabitForm } from '@/domain/habits/form';
+import { inUserOrder, repositioned } from '@/domain/habits/order';
+import { streakChanges, type StreakChange } from '@/domain/habits/streaks';
+import type { Checked } from '@/domain/records/problems';
+import type { Habit } from '@/domain/records/types';
+import { t } from '@/i18n';
+import { services } from '@/services';
+
+import { lookUp, simpleCommand } from './command';
+import { askToRemind, syncReminders } from './reminders';
+import { countsOf, findHabit, findValue, historyIn, viewpointOf } from './selectors';
+import { useJournal } from './store';
+import { catchUp, edited, now } from './time';
+import { showToast } from './toasts';
+
+async function store(changed: Habit[]): Promise<void> {
+  await services.repository.save({ habits: changed });
+  useJournal.setState(({ habits }) => ({ habits: inUserOrder(upsertById(habits, changed)) }));
+}
+
+/** The habit that saving this form would store. */
+export function checkHabit(form: HabitForm, id: string): Checked<Habit> {
+  const state = useJournal.getState();
+  // The linked value may have been deleted while the form was open.
+  const valueId = findValue(state, form.valueId)?.id;
+  const context = {
+    id,
+    now: now(),
+    stored: findHabit(state, id),
+    counts: countsOf(state, id),
+    viewpoint: viewpointOf(state),
+  };
+  return habitFromForm({ ...form, valueId }, context);
+}
+
+export function previewHabitEdit(after: Habit): StreakChange[] {
+  const state = useJournal.getState();
+  const before = findHabit(state, after.id);
+  return before ? streakChanges(after.name, historyIn(state, before), historyIn(state, after)) : [];
+}
+
+export async function saveHabit(
+  form: HabitForm,
+  id: string,
+): Promise<'saved' | 'savedWithoutReminder' | undefined> {
+  const storedTime = findHabit(useJournal.getState(), id)?.reminderTime;
+  const isNewTime = form.reminderTime !== undefined && form.reminderTime !== storedTime;
+  const isRefused = isNewTime && !(await askToRemind());
+
+  catchUp();
+  const isStored = await simpleCommand(async () => {
+    const { valid: habit } = checkHabit(
+      isRefused ? { ...form, reminderTime: storedTime } : form,
+      id,
+    );
+    if (!habit) throw new Error('saveHabit needs a form that passed checkHabit');
+    await store([edited(habit)]);
+  });
+  if (!isStored) return undefined;
+  await syncReminders();
+  return isRefused ? 'savedWithoutReminder' : 'saved';
+}
+
+function setArchived(id: string, archived: boolean): Promise<boolean> {
+  return simpleCommand(async () => {
+    const habit = findHabit(useJournal.getState(), id);
+    if (habit) await store([edited({ ...habit, archived })]);
+    await syncReminders();
+  });
+}
+
+export const restoreHabit = (id: string): Promise<boolean> => setArchived(id, false);
+
+export async function archiveHabit({ id, name }: Habit): Promise<boolean> {
+  if (!(await setArchived(id, true))) return false;
+  showToast({
+    message: t('habits.archivedToast', { name }),
+    actions: [{ label: t('common.undo'), run: () => restoreHabit(id) }],
+  });
+  return true;
+}
+
+export function moveHabit(id: string, step: -1 | 1): Promise<boolean> {
+  return simpleCommand(() => store(repositioned(useJournal.getState().habits, id, step)));
+}
+
+export function countLogs(habitId: string): Promise<number | undefined> {
+  return lookUp(() => services.repository.count('habitLogs', { habitId }));
+}
+
+export function deleteHabit(id: string): Promise<boolean> {
+  return simpleCommand(async () => {
+    await services.repository.remove('habits', id);
+    useJournal.setState(({ habits, counts }) => ({
+      habits: habits.filter((habit) => habit.id !== id),
+      counts: new Map([...counts].filter(([habitId]) => habitId !== id)),
+    }));
+    await syncReminders();
+  });
+}

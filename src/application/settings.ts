@@ -1,0 +1,40 @@
+import type { WeekStart } from '@/domain/calendar';
+import { historyOf } from '@/domain/habits/history';
+import { streakChanges, type StreakChange } from '@/domain/habits/streaks';
+import type { Settings } from '@/domain/records/types';
+import { services } from '@/services';
+import { SETTINGS_ID } from '@/services/repository/types';
+
+import { simpleCommand } from './command';
+import { askAndSyncReminders } from './reminders';
+import { countsOf, historyIn } from './selectors';
+import { useJournal } from './store';
+
+export function changeSettings(change: Partial<Settings>): Promise<boolean> {
+  return simpleCommand(async () => {
+    const settings = { ...useJournal.getState().settings, ...change };
+    await services.repository.save({ settings: [{ ...settings, id: SETTINGS_ID }] });
+    useJournal.setState({ settings });
+  });
+}
+
+export async function switchReminders(remindersEnabled: boolean): Promise<void> {
+  if (await changeSettings({ remindersEnabled })) await askAndSyncReminders();
+}
+
+/** Goes on to Today even if the write fails: a full disk must not lock anyone out. */
+export async function finishIntro(): Promise<void> {
+  await changeSettings({ onboarded: true });
+  useJournal.setState({ showsIntro: false });
+}
+
+export function previewWeekStart(weekStart: WeekStart): StreakChange[] {
+  const state = useJournal.getState();
+  return state.habits.flatMap((habit) =>
+    streakChanges(
+      habit.name,
+      historyIn(state, habit),
+      historyOf(habit, countsOf(state, habit.id), { today: state.today, weekStart }),
+    ),
+  );
+}

@@ -1,0 +1,52 @@
+import { inUserOrder } from '@/domain/habits/order';
+import { services } from '@/services';
+import { StorageError } from '@/services/repository/errors';
+
+import { syncReminders } from './reminders';
+import { useJournal, type JournalState } from './store';
+import { catchUp } from './time';
+
+type Stored = Pick<JournalState, 'settings' | 'habits' | 'counts' | 'values'>;
+
+export async function readStored(): Promise<Stored> {
+  const { repository } = services;
+  return {
+    settings: await repository.settings(),
+    habits: inUserOrder(await repository.list('habits')),
+    counts: await repository.dayCounts(),
+    values: await repository.list('values'),
+  };
+}
+
+let zoneName: string | undefined;
+
+/** Follows the clock and the time zone. Called each minute and on return to the foreground. */
+export function keepTime(): void {
+  const previous = zoneName;
+  zoneName = services.clock.refreshZone();
+  catchUp();
+  // Android does not move its alarms when the zone changes.
+  if (previous !== undefined && previous !== zoneName) void syncReminders({ rearm: true });
+}
+
+/** Also the retry after a failure. A journal that cannot be opened is never reset or shown as empty. */
+export async function openJournal(): Promise<void> {
+  try {
+    const stored = await readStored();
+    zoneName = undefined;
+    keepTime();
+    useJournal.setState({
+      ...stored,
+      isLoaded: true,
+      openError: undefined,
+      showsIntro: !stored.settings.onboarded,
+    });
+  } catch (error) {
+    if (!(error instanceof StorageError)) throw error;
+    useJournal.setState({ isLoaded: false, openError: error });
+    return;
+  }
+  void syncReminders({ rearm: true });
+  // Whatever cannot be deleted now is tried again at the next launch.
+  services.files.clearCache().catch(() => undefined);
+}

@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+
+import type { Day } from '@/domain/calendar';
+import type { CountsByHabit } from '@/domain/habits/dayCounts';
+import { DEFAULT_SETTINGS } from '@/domain/records/journal';
+import type { Habit, Settings, Value } from '@/domain/records/types';
+import type { ReminderPermission } from '@/services/reminders/types';
+import type { StorageError } from '@/services/repository/errors';
+
+/**
+ * What every screen needs at once, and what stays small however old the journal is.
+ * Logs, dreams, moods, ratings and tasks are read on demand through `queries`.
+ */
+export interface JournalState {
+  isLoaded: boolean;
+  openError: StorageError | undefined;
+  showsIntro: boolean;
+  today: Day;
+  hour: number;
+  settings: Settings;
+  /** In the user's order. */
+  habits: Habit[];
+  counts: CountsByHabit;
+  values: Value[];
+  reminderPermission: ReminderPermission | undefined;
+  /** Goes up on Replace and Erase, when open forms no longer belong to the journal. */
+  generation: number;
+}
+
+export const useJournal = create<JournalState>(() => ({
+  isLoaded: false,
+  openError: undefined,
+  showsIntro: false,
+  today: 0,
+  hour: 0,
+  settings: DEFAULT_SETTINGS,
+  habits: [],
+  counts: new Map(),
+  values: [],
+  reminderPermission: undefined,
+  generation: 0,
+}));
