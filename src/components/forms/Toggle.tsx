@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { usePalette } from '@/theme/theme';
+
+import type { Field } from './useForm';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { outOfReach } from '../platform/concealment';
+
+const ROOM_FOR_SWITCH = 72;
+
+/** The whole row is the control, since a bare switch is under 44 points high. */
+export function Toggle({
+  label,
+  value,
+  onChange,
+}: Field<boolean> & { label: string }): ReactElement {
+  const colors = usePalette();
+  // The browser's switch has its own name for the thumb colour when on.
+  const thumb = { thumbColor: colors.card, activeThumbColor: colors.card };
+  return (
+    <View>
+      <Touchable
+        role="switch"
+        label={label}
+        aria-checked={value}
+        style={styles.row}
+        onPress={() => onChange(!value)}
+      >
+        <Text>{label}</Text>
+      </Touchable>
+      <View style={styles.switch} {...outOfReach(true)}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+          ios_backgroundColor={colors.outline}
+          {...thumb}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: ROOM_FOR_SWITCH },
+  switch: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+});
