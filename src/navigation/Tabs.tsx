@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useWindowLayout } from '@/components/layout/useWindowLayout';
+import { DreamsTab } from '@/screens/dreams/DreamsTab';
+import { HabitsTab } from '@/screens/habits/HabitsTab';
+import { MoodTab } from '@/screens/mood/MoodTab';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+import { ValuesTab } from '@/screens/values/ValuesTab';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+// With Metro's inline requires, `getComponent` keeps a tab's code from running until it is opened.
+const screens = (
+  <>
+    <Tab.Screen name="today" getComponent={() => TodayScreen} />
+    <Tab.Screen name="dreams" getComponent={() => DreamsTab} />
+    <Tab.Screen name="habits" getComponent={() => HabitsTab} />
+    <Tab.Screen name="mood" getComponent={() => MoodTab} />
+    <Tab.Screen name="values" getComponent={() => ValuesTab} />
+  </>
+);
+
+export function Tabs(): ReactElement {
+  const { hasRail } = useWindowLayout();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+    >
+      {screens}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { Gradient } from '@/components/common/Gradient';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { present } from '@/components/overlays/overlays';
+import { t } from '@/i18n';
+import { SHADOW } from '@/theme/colors';
+import { radius } from '@/theme/metrics';
+import { motion } from '@/theme/motion';
+
+import type { TabName } from '../routes';
+import { addRecord } from './addActions';
+import { AddMenu } from './AddMenu';
+import { useIsTabEmpty } from './useIsTabEmpty';
+
+export const ADD_BUTTON_SIZE = 56;
+
+/** Adds the tab's record, or on Today opens a menu of them all. */
+export function AddButton({ tab }: { tab: TabName }): ReactElement | null {
+  const isEmpty = useIsTabEmpty(tab);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const degrees = useDerivedValue(() => withTiming(isMenuOpen ? 45 : 0, motion.normal));
+  const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
+  if (isEmpty !== false) return null;
+
+  function openMenu(): void {
+    setMenuOpen(true);
+    present((close) => (
+      <AddMenu
+        buttonSize={ADD_BUTTON_SIZE}
+        onClose={() => {
+          setMenuOpen(false);
+          close();
+        }}
+      />
+    ));
+  }
+
+  return (
+    <Touchable
+      label={t(`add.${tab}`)}
+      style={styles.button}
+      onPress={() => (tab === 'today' ? openMenu() : addRecord(tab))}
+    >
+      <Gradient style={styles.face}>
+        <Animated.View style={turn}>
+          <Icon name="add" size={30} tone="onGradient" />
+        </Animated.View>
+      </Gradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    borderRadius: radius.round,
+    boxShadow: SHADOW,
+  },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: ADD_BUTTON_SIZE / 2,
+  },
+});

@@ -1,0 +1,3 @@
+export function forgetLocation(): void {
+  history.replaceState(null, '', '/');
+}

@@ -1,0 +1,52 @@
+import { memo, type ReactElement } from 'react';
+
+import { useJournal } from '@/application/store';
+import { Badge } from '@/components/common/Badge';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Stack';
+import { SwipeRowCard } from '@/components/common/SwipeRowCard';
+import { Text } from '@/components/common/Text';
+import { Titles } from '@/components/common/Titles';
+import { toDay } from '@/domain/calendar';
+import { emotionsOf, headlineOf, type DreamEntry } from '@/domain/dreams/entries';
+import { t } from '@/i18n';
+import { fullDay } from '@/i18n/dates';
+import { spoken } from '@/i18n/phrases';
+import { showRecord } from '@/navigation/actions';
+import { EMOTION_ICONS, emotionName } from '@/screens/shared/emotions';
+
+import { dreamActions } from '../dreamActions';
+
+interface Props {
+  entry: DreamEntry;
+  isSelected: boolean;
+}
+
+export const DreamRow = memo(function DreamRow({ entry, isSelected }: Props): ReactElement {
+  const { id, date, lucid } = entry.dream;
+  const today = useJournal((state) => state.today);
+  const headline = headlineOf(entry.dream);
+  const day = fullDay(toDay(date), today, 'short');
+  const emotions = emotionsOf(entry);
+  return (
+    <SwipeRowCard
+      title={headline}
+      label={spoken(headline, day, ...emotions.map(emotionName), lucid && t('dreams.lucid'))}
+      isCurrent={isSelected}
+      actions={dreamActions(id)}
+      onPress={() => showRecord('dreams', id)}
+    >
+      <Titles title={headline}>
+        <Row wrap gap="xs">
+          <Text variant="caption" tone="secondary">
+            {day}
+          </Text>
+          {emotions.map((emotion) => (
+            <Icon key={emotion} name={EMOTION_ICONS[emotion]} size={16} />
+          ))}
+          {lucid && <Badge text={t('dreams.lucid')} />}
+        </Row>
+      </Titles>
+    </SwipeRowCard>
+  );
+});

@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import type { Day } from '@/domain/calendar';
+import type { Shade } from '@/domain/habits/series';
+import type { Habit } from '@/domain/records/types';
+import { t } from '@/i18n';
+import { fullDay } from '@/i18n/dates';
+import { spoken } from '@/i18n/phrases';
+import { themedStyles, useHabitColor } from '@/theme/theme';
+
+import { tapHabit } from '../dayLog/tapHabit';
+
+interface Props {
+  habit: Habit;
+  day: Day;
+  today: Day;
+  count: number;
+  shade: Shade;
+}
+
+export const WeekCell = memo(function WeekCell({
+  habit,
+  day,
+  today,
+  count,
+  shade,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const color = useHabitColor(habit.color);
+  const isFull = shade === 3;
+  const isPart = count > 0 && !isFull;
+  return (
+    <Touchable
+      label={spoken(habit.name, fullDay(day, today), t('overview.logged', { count }))}
+      disabled={day > today}
+      style={styles.cell}
+      onPress={() => tapHabit(habit, day)}
+    >
+      <View
+        style={[
+          styles.mark,
+          day === today && count === 0 && styles.today,
+          isFull && { backgroundColor: color },
+          isPart && { borderWidth: 2, borderColor: color },
+        ]}
+      >
+        {isFull && <Icon name="checkmark" tone="onAccent" />}
+        {isPart && (
+          <Text variant="caption" maxScale={1.3}>
+            {count}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  cell: { flex: 1, alignItems: 'center' },
+  mark: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    backgroundColor: colors.track,
+  },
+  today: { borderWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,39 @@
+import { memo, type ReactElement } from 'react';
+
+import { SwipeRowCard } from '@/components/common/SwipeRowCard';
+import { Text } from '@/components/common/Text';
+import { Titles } from '@/components/common/Titles';
+import { timeOf } from '@/domain/datetime';
+import type { MoodEntry } from '@/domain/records/types';
+import { inLine, spoken } from '@/i18n/phrases';
+import { emotionName } from '@/screens/shared/emotions';
+import { deleteAction } from '@/screens/shared/menuActions';
+
+import { askToDeleteMood } from '../askToDeleteMood';
+import { levelFace, levelName, levelSpoken } from '../levels';
+import { showMoodLog } from '../MoodLogSheet';
+
+export const MoodRow = memo(function MoodRow({ entry }: { entry: MoodEntry }): ReactElement {
+  const { id, level, timestamp, emotions, triggers, note } = entry;
+  const title = inLine(levelName(level), timeOf(timestamp));
+  const details = inLine(spoken(...emotions.map(emotionName)), spoken(...triggers));
+  return (
+    <SwipeRowCard
+      title={title}
+      label={spoken(levelSpoken(level), timeOf(timestamp), details, note)}
+      actions={[deleteAction(() => askToDeleteMood(id))]}
+      onPress={() => showMoodLog(entry)}
+    >
+      <Text variant="greeting" maxScale={1.2}>
+        {levelFace(level)}
+      </Text>
+      <Titles title={title} subtitle={details}>
+        {note ? (
+          <Text variant="caption" numberOfLines={3}>
+            {note}
+          </Text>
+        ) : null}
+      </Titles>
+    </SwipeRowCard>
+  );
+});

@@ -1,0 +1,30 @@
+import { MAX_BACKUP_MEGABYTES, type BackupFault } from '@/domain/backup/format';
+import { t } from '@/i18n';
+import { spoken } from '@/i18n/phrases';
+import { problemText } from '@/i18n/problems';
+
+// An id is the file's own text, and could be of any length.
+const ID_CHARACTERS_SHOWN = 60;
+
+function reason(fault: BackupFault): string {
+  if (fault.kind === 'field')
+    return t('importing.faults.field', { field: fault.field, problem: problemText(fault.problem) });
+  if (fault.kind === 'record') {
+    const { list, place, id, field, problem } = fault;
+    const record = spoken(
+      t('importing.faults.recordPlace', { list, place }),
+      id && t('importing.faults.recordId', { id: id.slice(0, ID_CHARACTERS_SHOWN) }),
+      field && t('importing.faults.recordField', { field }),
+    );
+    return t('importing.faults.record', { record, problem: problemText(problem) });
+  }
+  return t(`importing.faults.${fault.kind}`, {
+    limit: MAX_BACKUP_MEGABYTES,
+    detail: '',
+    version: 0,
+    ...fault,
+  });
+}
+
+export const faultText = (fault: BackupFault): string =>
+  t('importing.refused', { reason: reason(fault) });

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Column } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { confirm } from '@/components/overlays/ask';
+import type { StreakChange } from '@/domain/habits/streaks';
+import { t } from '@/i18n';
+
+function changeText({ figure, before, after }: StreakChange): string {
+  const size = ({ length, period }: StreakChange['before']): string =>
+    before.period === after.period
+      ? String(length)
+      : t(`habits.length.${period}`, { count: length });
+  return t(`streakChanges.${figure}`, { before: size(before), after: size(after) });
+}
+
+export function StreakChanges({ changes }: { changes: StreakChange[] }): ReactElement {
+  return (
+    <Card gap="xs">
+      {changes.map((change, place) => (
+        <Column key={place}>
+          {change.name !== changes[place - 1]?.name && <Text variant="label">{change.name}</Text>}
+          <Text>{changeText(change)}</Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+/** Asks only when some streak would change. */
+export async function confirmStreakChanges(changes: StreakChange[]): Promise<boolean> {
+  if (changes.length === 0) return true;
+  const wording = {
+    title: t('streakChanges.title'),
+    body: t('streakChanges.body'),
+    details: <StreakChanges changes={changes} />,
+  };
+  return confirm(wording, t('streakChanges.confirm'), 'primary');
+}
