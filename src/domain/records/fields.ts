@@ -14,10 +14,14 @@ export function rule<Checked>(
   return z.refine<Checked>(holds, { params: { rule: name }, path: field ? [field] : [] });
 }
 
+// Limits count `string.length`. Zod's own check counts code points.
+const lengthUpTo = (limit: number): z.core.$ZodCheck<string> =>
+  z.refine<string>((text) => text.length <= limit, { params: { limit } });
+
 type Text = z.ZodMiniString<string>;
 
 export const anyText: Text = z.string().check(z.overwrite(mendSurrogates));
-export const textUpTo = (limit: number): Text => anyText.check(z.maxLength(limit));
+export const textUpTo = (limit: number): Text => anyText.check(lengthUpTo(limit));
 export const nameUpTo = (limit: number): Text =>
   textUpTo(limit).check(rule('required', (text: string) => !isBlank(text)));
 
@@ -25,7 +29,7 @@ export const id = anyText.check(rule('required', (text: string) => text !== ''))
 export const tagUpTo = (limit: number): Text =>
   anyText.check(
     z.overwrite(toTag),
-    z.maxLength(limit),
+    lengthUpTo(limit),
     rule('required', (text: string) => text !== ''),
   );
 

@@ -26,13 +26,14 @@ export type Checked<Valid> =
   { valid: Valid; problems?: never } | { valid?: never; problems: FieldProblems };
 
 function problemOf(issue: z.core.$ZodIssue): Problem {
-  if (issue.code === 'custom') return { kind: issue.params?.rule as RuleName };
+  if (issue.code === 'custom') {
+    const { rule, limit } = issue.params ?? {};
+    return rule ? { kind: rule } : { kind: 'tooLong', limit, length: String(issue.input).length };
+  }
   if (issue.input === undefined || issue.input === null) return { kind: 'required' };
   switch (issue.code) {
     case 'too_big':
-      return typeof issue.input === 'string'
-        ? { kind: 'tooLong', limit: Number(issue.maximum), length: issue.input.length }
-        : { kind: 'tooBig', limit: Number(issue.maximum) };
+      return { kind: 'tooBig', limit: Number(issue.maximum) };
     case 'too_small':
       return { kind: 'tooSmall', limit: Number(issue.minimum) };
     case 'invalid_value':

@@ -18,6 +18,7 @@ import {
 } from './types';
 
 const ROWS_PER_STATEMENT = 4000;
+const MOST_DAYS_RECOUNTED_SINGLY = 100;
 const PARENTS_FIRST: readonly TableName[] = ['settings', ...LIST_NAMES, 'dreamDrafts'];
 const CHILDREN_FIRST = [...PARENTS_FIRST].reverse();
 
@@ -65,7 +66,7 @@ async function applyChange(
 
   // A log that goes, or is overwritten, leaves a day whose count must be redone too.
   const logs = rows.habitLogs ?? [];
-  const isBulk = logs.length > ROWS_PER_STATEMENT;
+  const isBulk = logs.length > MOST_DAYS_RECOUNTED_SINGLY;
   const overwritten =
     logs.length > 0 && !isBulk
       ? await tables.select('habitLogs', { where: { id: logs.map(({ id }) => id) } })

@@ -1,41 +1,43 @@
+import { dayFromParts, toDay } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
 import { joinYears, type CountsByHabit, type YearCounts } from '@/domain/habits/dayCounts';
 import type { HabitLog } from '@/domain/records/types';
 
 import { queryResult, type Connection } from './connection';
 
-/** Rewrites one row for each (habitId, year) that `years` selects, straight from the logs. */
-const recountSql = (years: string): string => `
+// One row for each habit and year: a JSON list with a count for every day from 1 January.
+
+const dayTotal = (habitId: string, date: string): string =>
+  `(SELECT coalesce(sum(count), 0) FROM habitLogs WHERE habitId = ${habitId} AND date = ${date})`;
+
+const REBUILD = `
+  DELETE FROM dayCounts;
   WITH RECURSIVE
-    years (habitId, year) AS (${years}),
+    years (habitId, year) AS (SELECT DISTINCT habitId, substr(date, 1, 4) FROM habitLogs),
     days (place) AS (SELECT 0 UNION ALL SELECT place + 1 FROM days WHERE place < 365)
   INSERT INTO dayCounts (habitId, year, counts)
   SELECT habitId, year, (
-    SELECT json_group_array((
-      SELECT coalesce(sum(count), 0) FROM habitLogs
-      WHERE habitId = years.habitId AND date = date(julianday(year || '-01-01') + place)
-    ))
+    SELECT json_group_array(${dayTotal('years.habitId', "date(julianday(year || '-01-01') + place)")})
     FROM days WHERE place < CAST(strftime('%j', year || '-12-31') AS INTEGER)
   )
-  FROM years WHERE habitId IN (SELECT id FROM habits)
-  ON CONFLICT (habitId, year) DO UPDATE SET counts = excluded.counts`;
+  FROM years`;
 
-const RECOUNT_GIVEN_YEARS = recountSql(
-  'SELECT DISTINCT value ->> 0, value ->> 1 FROM json_each(?)',
-);
-const RECOUNT_ALL_YEARS = recountSql(
-  'SELECT DISTINCT habitId, CAST(substr(date, 1, 4) AS INTEGER) FROM habitLogs',
-);
+const withDayRecounted = (counts: string): string =>
+  `json_set(${counts}, ?1 ->> 'path', ${dayTotal("(?1 ->> 'habitId')", "(?1 ->> 'date')")})`;
 
-export async function recount(
-  connection: Connection,
-  around: readonly HabitLog[] | 'everything',
-): Promise<void> {
-  if (around === 'everything') {
-    await connection.execAsync(`DELETE FROM dayCounts; ${RECOUNT_ALL_YEARS}`);
-  } else if (around.length > 0) {
-    const years = around.map(({ habitId, date }) => [habitId, +date.slice(0, 4)]);
-    await connection.runAsync(RECOUNT_GIVEN_YEARS, [JSON.stringify(years)]);
+const RECOUNT_DAY = `
+  INSERT INTO dayCounts (habitId, year, counts)
+  SELECT id, ?1 ->> 'year', ${withDayRecounted("?1 -> 'blankYear'")} FROM habits WHERE id = ?1 ->> 'habitId'
+  ON CONFLICT (habitId, year) DO UPDATE SET counts = ${withDayRecounted('counts')}`;
+
+export async function recount(connection: Connection, around: readonly HabitLog[] | 'everything'): Promise<void> {
+  if (around === 'everything') return connection.execAsync(REBUILD);
+  for (const { habitId, date } of around) {
+    const year = +date.slice(0, 4);
+    const newYear = dayFromParts(year, 0, 1);
+    const blankYear = new Array<number>(dayFromParts(year + 1, 0, 1) - newYear).fill(0);
+    const path = `$[${toDay(date) - newYear}]`;
+    await connection.runAsync(RECOUNT_DAY, [JSON.stringify({ habitId, date, year, path, blankYear })]);
   }
 }
 
