@@ -20,5 +20,13 @@ interface Props {
 /** Always decorative: the control around an icon carries the label. */
 export function Icon({ name, size = 20, tone = 'accent', color }: Props): ReactElement {
   const colors = usePalette();
-  return <Ionicons name={name} size={size} color={color ?? colors[tone]} testID={`icon-${name}`} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={color ?? colors[tone]}
+      testID={`icon-${name}`}
+      aria-hidden
+    />
+  );
 }

@@ -30,14 +30,19 @@ const RECOUNT_DAY = `
   SELECT id, ?1 ->> 'year', ${withDayRecounted("?1 -> 'blankYear'")} FROM habits WHERE id = ?1 ->> 'habitId'
   ON CONFLICT (habitId, year) DO UPDATE SET counts = ${withDayRecounted('counts')}`;
 
-export async function recount(connection: Connection, around: readonly HabitLog[] | 'everything'): Promise<void> {
+export async function recount(
+  connection: Connection,
+  around: readonly HabitLog[] | 'everything',
+): Promise<void> {
   if (around === 'everything') return connection.execAsync(REBUILD);
   for (const { habitId, date } of around) {
     const year = +date.slice(0, 4);
     const newYear = dayFromParts(year, 0, 1);
     const blankYear = new Array<number>(dayFromParts(year + 1, 0, 1) - newYear).fill(0);
     const path = `$[${toDay(date) - newYear}]`;
-    await connection.runAsync(RECOUNT_DAY, [JSON.stringify({ habitId, date, year, path, blankYear })]);
+    await connection.runAsync(RECOUNT_DAY, [
+      JSON.stringify({ habitId, date, year, path, blankYear }),
+    ]);
   }
 }
 

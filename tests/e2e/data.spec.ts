@@ -1,0 +1,130 @@
+import { createHash } from 'node:crypto';
+
+import {
+  button,
+  chip,
+  dialog,
+  erase,
+  expect,
+  exported,
+  heading,
+  importFile,
+  pickFile,
+  start,
+  test,
+} from './app';
+import { seededJournal } from '../../bench/seededJournal.mjs';
+import { aBackup, aDream, aHabit, dailyLogs } from '../support/records';
+
+const habit = aHabit();
+const journal = { habits: [habit], habitLogs: dailyLogs(habit, '2026-06-01', 9) };
+
+/** Reads the browser's own copy of the database files, from a page that does not open them. */
+async function storedText(page) {
+  await page.goto('/metadata.json');
+  return page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const files = await Array.fromAsync(folder.values());
+    return (await Promise.all(files.map(async (file) => (await file.getFile()).text()))).join('');
+  });
+}
+
+test('a bad file is refused by record and field, and changes nothing', async ({ page }) => {
+  await start(page, { journal, path: '/settings' });
+  await pickFile(page, aBackup({ habits: [aHabit({ id: 'odd', target: 0 })] }));
+  await expect(page.getByTestId('import-error')).toContainText(
+    'Problem in habits, record 1, id “odd”, field “target”: Must be at least 1. Nothing was changed.',
+  );
+  expect(await exported(page)).toMatchObject(journal);
+});
+
+test('the preview counts both sides and names a falling streak; merging shows at once', async ({
+  page,
+}) => {
+  await start(page, { journal });
+  await button(page, 'Settings').click();
+  const file = aBackup({ habits: [{ ...habit, target: 2 }], dreams: [aDream()] });
+  await pickFile(page, file);
+  await expect(page.getByLabel('Habit logs: 9 on device, 0 in file')).toBeVisible();
+  await expect(dialog(page)).toContainText(
+    /adds 1 record and updates 1\..*deleted since the export come back.*Meditate.*Current streak 9 → 0/,
+  );
+  const download = page.waitForEvent('download');
+  await button(page, 'Export first').click();
+  expect((await download).suggestedFilename()).toBe('dream-journal-2026-06-10.json');
+  await button(page, 'Merge').click();
+  await expect(page.getByTestId('import-done')).toBeVisible();
+  await pickFile(page, file);
+  await expect(dialog(page)).toContainText('adds 0 records and updates 0.');
+  await button(page, 'Cancel').click();
+  await button(page, 'Back').click();
+  await expect(chip(page, habit)).toContainText('0/2 today');
+  await expect(button(page, "Log last night's dream")).toHaveCount(0);
+});
+
+test("awkward text comes back whole from the browser's SQLite", async ({ page }) => {
+  const dreams = [
+    aDream({
+      id: 'a\0b',
+      title: '\ufeff"\'; DROP TABLE dreams; --',
+      text: '\0 \\u0000 🌊 \r\n 1e3',
+    }),
+  ];
+  await start(page, { journal: { dreams } });
+  expect((await exported(page)).dreams).toEqual(dreams);
+});
+
+test('after Erase, a known phrase is nowhere in the stored files', async ({ page }) => {
+  await start(page, { journal: { dreams: [aDream({ text: 'purple giraffe '.repeat(600) })] } });
+  expect(await storedText(page)).toContain('purple giraffe');
+  await page.goto('/settings');
+  await erase(page);
+  expect(await storedText(page)).not.toContain('purple giraffe');
+});
+
+test('a second tab says why it cannot open the journal, and can once the first closes', async ({
+  page,
+  context,
+}) => {
+  await start(page, { journal });
+  const second = await context.newPage();
+  await second.goto('/today');
+  await expect(second.getByText('It is open in another tab.')).toBeVisible();
+  await page.close();
+  await button(second, 'Try again').click();
+  await expect(chip(second, habit)).toBeVisible();
+});
+
+test('a large import is all or nothing when the page closes, and starts with no empty state', async ({
+  page,
+  context,
+}) => {
+  const large = seededJournal({ days: 1100, today: '2026-06-10' });
+  const digest = ({ habits, habitLogs }) =>
+    createHash('sha1')
+      .update(JSON.stringify([habits.map(({ id }) => id), habitLogs.map(({ id }) => id)]))
+      .digest('hex');
+  await start(page, { journal, path: '/settings' });
+  await pickFile(page, large);
+  await button(page, 'Replace').click();
+  await page.waitForFunction(
+    () => document.querySelector('[role=progressbar][aria-label=Importing]')?.ariaValueNow >= 30,
+  );
+  await page.close();
+
+  const reopened = await context.newPage();
+  expect([digest(journal), digest(large)]).toContain(digest(await exported(reopened)));
+
+  await importFile(reopened, large);
+  await reopened.addInitScript(() => {
+    new MutationObserver(
+      () => (window.sawEmptyState ||= /No \w+ yet/.test(document.body?.textContent)),
+    ).observe(document, { childList: true, subtree: true });
+  });
+  for (const tab of ['Today', 'Dreams', 'Mood']) {
+    await reopened.goto(`/${tab.toLowerCase()}`);
+    await expect(heading(reopened, tab)).toBeVisible();
+    await expect(reopened.getByRole('button', { name: /^Add / })).toBeVisible();
+    expect(await reopened.evaluate(() => window.sawEmptyState)).toBe(false);
+  }
+});

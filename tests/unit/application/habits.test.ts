@@ -1,0 +1,184 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { eraseJournal, replaceJournal } from '@/application/backup';
+import {
+  archiveHabit,
+  checkHabit,
+  deleteHabit,
+  moveHabit,
+  previewHabitEdit,
+  saveHabit,
+} from '@/application/habits';
+import { addLog } from '@/application/logs';
+import { syncReminders } from '@/application/reminders';
+import { previewWeekStart, switchReminders } from '@/application/settings';
+import { keepTime, openJournal } from '@/application/startup';
+import { useJournal } from '@/application/store';
+import { toDay, weekdayOf } from '@/domain/calendar';
+import { totalCompletions } from '@/domain/habits/figures';
+import { habitToForm } from '@/domain/habits/form';
+import { bestStreak } from '@/domain/habits/streaks';
+
+import { habitNow, historyNow, pressInToast, statusNow } from '../../support/observe';
+import { addDays } from '../../support/plainHabitRules';
+import { aHabit, aJournal, aLog, dailyLogs } from '../../support/records';
+import { repositoryOn, sqliteConnection } from '../../support/sqlite';
+import { startOnStandIns } from '../../support/standIns';
+
+const formOf = (id, change) => ({ ...habitToForm(habitNow(id)), ...change });
+const edit = (id, change) => saveHabit(formOf(id, change), id);
+
+test('raising the target after 200 days keeps the streak; applying it to the past is previewed', async () => {
+  const habit = aHabit();
+  const habitLogs = dailyLogs(habit, addDays('2026-06-10', -200), 200);
+  const { repository } = await startOnStandIns({ journal: { habits: [habit], habitLogs } });
+  await edit(habit.id, { target: '2' });
+  expect(statusNow(habit.id)).toMatchObject({ streak: 200, target: 2 });
+
+  const preview = (change) =>
+    previewHabitEdit(checkHabit(formOf(habit.id, change), habit.id).valid).map(
+      ({ figure, before, after }) => `${figure} ${before.length} ${after.length}`,
+    );
+  expect(preview({ applyToPast: true })).toEqual(['current 200 0', 'best 200 0']);
+  expect(preview({ period: 'monthly' })).toEqual(['current 200 8', 'best 200 8']);
+  await edit(habit.id, { period: 'monthly' });
+  expect(await repository.list('habitLogs')).toEqual(habitLogs);
+});
+
+test.each([
+  [{ name: '   ' }, { name: { kind: 'required' } }],
+  [{ name: 'n'.repeat(51) }, { name: { kind: 'tooLong', limit: 50, length: 51 } }],
+  [{ target: '0' }, { target: { kind: 'tooSmall', limit: 1 } }],
+  [{ target: '32' }, { target: { kind: 'tooBig', limit: 31 } }],
+  [{ target: '2.5' }, { target: { kind: 'wrongType', expected: 'number' } }],
+])('the editor refuses %j', async (change, problems) => {
+  const habit = aHabit();
+  await startOnStandIns({ journal: { habits: [habit] } });
+  expect(checkHabit(formOf(habit.id, change), habit.id).problems).toEqual(problems);
+});
+
+test('a change of week start previews only the streaks that move', async () => {
+  const [weekly, daily] = [aHabit({ name: 'Run', period: 'weekly', target: 3 }), aHabit()];
+  await startOnStandIns({
+    journal: {
+      habits: [weekly, daily],
+      habitLogs: [...dailyLogs(weekly, '2026-06-07', 3), aLog(daily, '2026-06-09')],
+    },
+  });
+  expect(previewWeekStart('sun').map(({ name, after }) => [name, after.length])).toEqual([
+    ['Run', 1],
+    ['Run', 1],
+  ]);
+});
+
+test('reordering lasts, and leaves updatedAt alone', async () => {
+  const habits = [aHabit(), aHabit({ updatedAt: '2026-02-01T08:00:00Z' })];
+  await startOnStandIns({ journal: { habits } });
+  await moveHabit(habits[1].id, -1);
+  await openJournal();
+  expect(useJournal.getState().habits).toEqual([
+    { ...habits[1], position: 0 },
+    { ...habits[0], position: 1 },
+  ]);
+});
+
+describe('reminders', () => {
+  const [run, read] = [
+    aHabit({ name: 'Run', reminderTime: '07:30' }),
+    aHabit({ name: 'Read', reminderTime: '21:00' }),
+  ];
+  async function start(options) {
+    const app = await startOnStandIns({ journal: { habits: [run, read] }, ...options });
+    await syncReminders();
+    return {
+      ...app,
+      scheduled: async () =>
+        (await app.reminders.scheduled()).map(({ title, time }) => `${title} ${time}`).sort(),
+    };
+  }
+
+  test("are exactly the active habits' after every kind of change", async () => {
+    const { scheduled } = await start();
+    await archiveHabit(run);
+    expect(await scheduled()).toEqual(['Read 21:00']);
+    await pressInToast('Undo');
+    await edit(read.id, { name: 'Write', reminderTime: '22:00' });
+    expect(await scheduled()).toEqual(['Run 07:30', 'Write 22:00']);
+    await deleteHabit(read.id);
+    expect(await scheduled()).toEqual(['Run 07:30']);
+    await replaceJournal({ journal: aJournal({ habits: [{ ...run, archived: true }, read] }) });
+    expect(await scheduled()).toEqual(['Read 21:00']);
+    await eraseJournal();
+    expect(await scheduled()).toEqual([]);
+  });
+
+  test('the switch cancels them without clearing their times', async () => {
+    const { scheduled } = await start();
+    await switchReminders(false);
+    expect(await scheduled()).toEqual([]);
+    await switchReminders(true);
+    expect(await scheduled()).toEqual(['Read 21:00', 'Run 07:30']);
+  });
+
+  test('without permission a new time is not saved, and a stored one waits for it', async () => {
+    const { scheduled, reminders } = await start({ permission: 'denied' });
+    expect(await edit(run.id, { name: 'Jog', reminderTime: '06:00' })).toBe('savedWithoutReminder');
+    expect(await edit(read.id, { target: '2' })).toBe('saved');
+    expect(await scheduled()).toEqual([]);
+    reminders.answer = 'granted';
+    await syncReminders();
+    expect(await scheduled()).toEqual(['Jog 07:30', 'Read 21:00']);
+  });
+
+  test('are re-armed on a change of zone, but not on every return to the app', async () => {
+    const { reminders, clock } = await start();
+    const schedule = vi.spyOn(reminders, 'schedule');
+    keepTime();
+    await syncReminders();
+    expect(schedule).not.toHaveBeenCalled();
+    clock.setTo('2026-06-10T09:00:00-07:00');
+    keepTime();
+    await syncReminders();
+    expect(schedule).toHaveBeenCalledTimes(2);
+  });
+});
+
+test('a year of eight glasses, three runs and a review, with a forgotten day and a raised target', async () => {
+  const createdAt = '2026-01-05T08:00:00+00:00';
+  const [water, run, review] = [
+    aHabit({ target: 8, createdAt }),
+    aHabit({ period: 'weekly', target: 3, createdAt }),
+    aHabit({ period: 'monthly', createdAt }),
+  ];
+  const { clock } = await startOnStandIns({
+    at: createdAt,
+    journal: { habits: [water, run, review] },
+    repository: repositoryOn(sqliteConnection()),
+  });
+  const drink = (day) => Promise.all(Array.from({ length: 8 }, () => addLog(water.id, day)));
+
+  for (let date = '2026-01-05'; date <= '2027-01-03'; date = addDays(date, 1)) {
+    clock.setTo(`${date}T09:00:00+00:00`);
+    if (date !== '2026-04-20') await drink();
+    if (date === '2026-04-21') {
+      expect(statusNow(water.id).streak).toBe(1);
+      await drink(toDay('2026-04-20'));
+    }
+    if (date === '2026-07-06') await edit(run.id, { target: '4' });
+    if ((date < '2026-07-06' ? [1, 3, 5] : [1, 3, 5, 6]).includes(weekdayOf(toDay(date))))
+      await addLog(run.id);
+    if (date.endsWith('-28')) await addLog(review.id);
+  }
+
+  await openJournal();
+  const figures = ({ id }) => [
+    statusNow(id).streak,
+    bestStreak(historyNow(id)),
+    totalCompletions(historyNow(id)),
+  ];
+  expect([water, run, review].map(figures)).toEqual([
+    [364, 364, 2912],
+    [52, 52, 182],
+    [12, 12, 12],
+  ]);
+});

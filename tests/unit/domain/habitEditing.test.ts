@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { sequence, toDay, toIsoDate } from '@/domain/calendar';
+import { pastTargetsAfter, targetStartsOn } from '@/domain/habits/editing';
+import { inUserOrder, repositioned } from '@/domain/habits/order';
+import { reminderWork } from '@/domain/habits/reminders';
+import { currentStreak } from '@/domain/habits/streaks';
+
+import { anyHabitCase, countsFor, historyFor } from '../../support/habitCases';
+import { aHabit } from '../../support/records';
+
+function edit({ habit, countsByDate = {}, today = '2026-06-10', weekStart = 'mon' }, change) {
+  const goal = { period: habit.period, target: habit.target, applyToPast: false, ...change };
+  const [counts, viewpoint] = [countsFor(countsByDate), { today: toDay(today), weekStart }];
+  const edited = {
+    ...habit,
+    ...goal,
+    pastTargets: pastTargetsAfter(habit, goal, counts, viewpoint),
+  };
+  return {
+    edited,
+    pastTargets: edited.pastTargets,
+    startsOn: toIsoDate(targetStartsOn(edited, counts, viewpoint)),
+  };
+}
+
+describe('changing the target', () => {
+  test.each([
+    ['daily', {}, '2026-06-09', '2026-06-10'],
+    ['daily', { '2026-06-10': 1 }, '2026-06-10', '2026-06-11'],
+    ['weekly', {}, '2026-06-07', '2026-06-08'],
+    ['weekly', { '2026-06-09': 1 }, '2026-06-14', '2026-06-15'],
+    ['monthly', {}, '2026-05-31', '2026-06-01'],
+    ['monthly', { '2026-06-09': 1 }, '2026-06-30', '2026-07-01'],
+  ])('%s with %j keeps the old one until %s', (period, countsByDate, until, startsOn) => {
+    expect(edit({ habit: aHabit({ period }), countsByDate }, { target: 2 })).toMatchObject({
+      pastTargets: [{ until, target: 1 }],
+      startsOn,
+    });
+  });
+
+  test('adds no entry when one already ends that late, or the habit started in this period', () => {
+    const pastTargets = [{ until: '2026-06-10', target: 1 }];
+    expect(edit({ habit: aHabit({ target: 2, pastTargets }) }, { target: 5 })).toMatchObject({
+      pastTargets,
+      startsOn: '2026-06-11',
+    });
+    expect(
+      edit({ habit: aHabit({ period: 'weekly', createdAt: '2026-06-08T08:00' }) }, { target: 5 })
+        .pastTargets,
+    ).toBeUndefined();
+  });
+
+  test.each([{ applyToPast: true }, { period: 'weekly' }])(
+    '%j clears the past targets',
+    (change) => {
+      expect(
+        edit({ habit: aHabit({ pastTargets: [{ until: '2026-03-01', target: 4 }] }) }, change)
+          .pastTargets,
+      ).toBeUndefined();
+    },
+  );
+
+  test('never re-scores an ended period, nor lowers the streak of an older habit', () => {
+    fc.assert(
+      fc.property(anyHabitCase, fc.integer({ min: 1, max: 31 }), (habitCase, target) => {
+        const before = historyFor(habitCase);
+        fc.pre(before.firstPeriod < before.currentPeriod);
+        const after = historyFor({ ...habitCase, habit: edit(habitCase, { target }).edited });
+        const ended = sequence(before.firstPeriod, before.currentPeriod - 1);
+        expect(ended.map(after.isMet)).toEqual(ended.map(before.isMet));
+        expect(currentStreak(after)).toBeGreaterThanOrEqual(currentStreak(before));
+      }),
+      { numRuns: 1000 },
+    );
+  });
+});
+
+test('habits go by position, then by creation, and a move steps over archived ones', () => {
+  const habits = inUserOrder([
+    aHabit({ id: 'late', createdAt: '2026-03-01T08:00:00Z' }),
+    aHabit({ id: 'archived', archived: true, createdAt: '2026-02-01T08:00:00Z' }),
+    aHabit({ id: 'placed', position: 0, createdAt: '2026-04-01T08:00:00Z' }),
+  ]);
+  expect(habits.map(({ id }) => id)).toEqual(['placed', 'archived', 'late']);
+  expect(repositioned(habits, 'late', -1).map(({ id, position }) => [id, position])).toEqual([
+    ['late', 0],
+    ['archived', 1],
+    ['placed', 2],
+  ]);
+  expect(repositioned(habits, 'late', 1)).toEqual([]);
+});
+
+test('an unchanged reminder is re-armed only on request', () => {
+  const [kept, moved, stale] = ['kept', 'moved', 'stale'].map((habitId) => ({
+    habitId,
+    title: 'Run',
+    time: '07:30',
+  }));
+  const wanted = [kept, { ...moved, time: '08:00' }];
+  expect(reminderWork(wanted, [kept, moved, stale], false)).toEqual({
+    cancel: ['stale'],
+    schedule: [wanted[1]],
+  });
+  expect(reminderWork(wanted, [kept, moved], true)).toEqual({ cancel: [], schedule: wanted });
+});

@@ -1,0 +1,145 @@
+import { readFileSync } from 'node:fs';
+
+import { describe, expect, test } from 'vitest';
+
+import { UTC } from '@/domain/datetime';
+import { countLogsByHabit } from '@/domain/habits/dayCounts';
+import { StorageError } from '@/services/repository/errors';
+import { migrate, MIGRATIONS } from '@/services/repository/sqlite/migrations';
+
+import backupV1 from '../../fixtures/backup-v1.json';
+import { aDream, aHabit, aJournal, aLog, anElement, anEmotion } from '../../support/records';
+import { repositoryOn, sqliteConnection } from '../../support/sqlite';
+
+const { version, exportedAt, ...journalV1 } = backupV1;
+
+const contentsOf = (connection) => [
+  connection.rows('PRAGMA user_version'),
+  ...connection
+    .rows("SELECT name, sql FROM sqlite_schema WHERE type = 'table'")
+    .map(([name, sql]) => [sql, connection.rows(`SELECT * FROM "${name}"`)]),
+];
+
+/** Fails each statement of `write` in turn, until it runs through. */
+async function expectAllOrNothing(prepare, write) {
+  const connection = sqliteConnection();
+  const target = await prepare(connection);
+  const before = contentsOf(connection);
+  let failures = 0;
+  for (;;) {
+    connection.failAt(failures + 1);
+    const error = await write(target).then(
+      () => undefined,
+      (thrown) => thrown,
+    );
+    if (!error) break;
+    expect(error.message).toBe('disk I/O error');
+    expect(contentsOf(connection)).toEqual(before);
+    failures++;
+  }
+  expect(failures).toBeGreaterThan(2);
+  expect(contentsOf(connection)).not.toEqual(before);
+}
+
+describe('a failure at any statement leaves the data as it was', () => {
+  const [habit, dream] = [aHabit(), aDream({ id: 'dream-1', updatedAt: '2028-01-01T08:00' })];
+  const parts = {
+    dreams: [dream],
+    dreamElements: [anElement(dream, 'key')],
+    dreamEmotions: [anEmotion(dream, 'joy')],
+  };
+  const other = aJournal({ habits: [habit], habitLogs: [aLog(habit, '2026-06-10')], ...parts });
+  const ofDream = { dreamId: dream.id };
+
+  async function filled(connection) {
+    const repository = repositoryOn(connection);
+    await repository.replaceAll({ ...journalV1, tasks: journalV1.tasks.slice(1) });
+    await repository.save({ dreamDrafts: [{ id: dream.id, form: {} }] });
+    return repository;
+  }
+
+  test.each([
+    ['replace', (repository) => repository.replaceAll(other)],
+    ['merge', (repository) => repository.mergeById(other, UTC)],
+    [
+      'saving a dream',
+      (repository) =>
+        repository.save(parts, {
+          dreamElements: ofDream,
+          dreamEmotions: ofDream,
+          dreamDrafts: { id: dream.id },
+        }),
+    ],
+    [
+      'moving a log',
+      (repository) =>
+        repository.save(
+          { habitLogs: [aLog({ id: 'habit-1' }, '2026-12-31')] },
+          { habitLogs: { id: 'log-5' } },
+        ),
+    ],
+    ['deleting a habit', (repository) => repository.remove('habits', 'habit-1')],
+    ['deleting a value', (repository) => repository.remove('values', 'value-1')],
+  ])('%s', (_, write) => expectAllOrNothing(filled, write));
+
+  test('creating the database', () =>
+    expectAllOrNothing(async (connection) => connection, migrate));
+
+  test('a later migration', () =>
+    expectAllOrNothing(
+      (connection) => filled(connection).then(() => connection),
+      (connection) =>
+        migrate(connection, [
+          ...MIGRATIONS,
+          'ALTER TABLE habits ADD note TEXT',
+          "UPDATE habits SET note = 'migrated'",
+        ]),
+    ));
+});
+
+test('the frozen version 1 database opens whole', async () => {
+  const repository = repositoryOn(
+    sqliteConnection(readFileSync('tests/fixtures/journal-v1.sqlite')),
+  );
+  expect(await repository.exportAll()).toEqual(journalV1);
+  expect(await repository.dayCounts()).toEqual(countLogsByHabit(journalV1.habitLogs));
+  expect(await repository.list('dreamDrafts')).toMatchObject([
+    { id: '', form: { text: 'Half a dream', symbol: { tags: ['moon'], typing: 'ti' } } },
+  ]);
+});
+
+test('a database from a newer release is left untouched', async () => {
+  const newer = sqliteConnection(readFileSync('tests/fixtures/journal-v1.sqlite'));
+  await newer.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  const before = newer.bytes();
+  await expect(repositoryOn(newer).replaceAll(aJournal())).rejects.toMatchObject({
+    failure: 'newerRelease',
+  });
+  expect(newer.bytes().equals(before)).toBe(true);
+});
+
+test('a file that is not a database is reported, never reset', async () => {
+  const connection = sqliteConnection(Buffer.from('not a database '.repeat(100)));
+  await expect(repositoryOn(connection).settings()).rejects.toMatchObject({
+    failure: 'open',
+    message: 'file is not a database',
+  });
+  expect(connection.statements.join()).not.toMatch(/CREATE|DROP|DELETE FROM|VACUUM/);
+});
+
+test('opening is tried again after a failure', async () => {
+  const connection = sqliteConnection();
+  const repository = repositoryOn(connection);
+  connection.failAt(1);
+  await expect(repository.list('habits')).rejects.toBeInstanceOf(StorageError);
+  expect(await repository.list('habits')).toEqual([]);
+});
+
+test.each([{ target: 32 }, { name: '' }, { period: 'yearly' }])(
+  'the schema itself refuses %j',
+  async (fields) => {
+    await expect(
+      repositoryOn(sqliteConnection()).save({ habits: [aHabit(fields)] }),
+    ).rejects.toThrow('CHECK constraint failed');
+  },
+);
