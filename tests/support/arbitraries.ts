@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toDay, toIsoDate } from '@/domain/calendar';
 import { ELEMENT_KINDS, EMOTIONS, LIFE_DOMAINS } from '@/domain/records/vocabulary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toDay } from '@/domain/calendar';
 import { countLogsByHabit, NO_COUNTS } from '@/domain/habits/dayCounts';
