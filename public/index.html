@@ -21,9 +21,10 @@
       #root {
         display: flex;
       }
-      /* As on a device, scroll bars take no room; charts count on the pane's full width. */
+      /* As on a device, scroll bars take no room, and a resize leaves scroll positions alone. */
       * {
         scrollbar-width: none;
+        overflow-anchor: none;
       }
       :focus-visible {
         outline: 2px solid light-dark(#1e130e, #f4ece3) !important;

@@ -82,6 +82,10 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.tabBar,
   },
   rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
     backgroundColor: colors.bar,
     borderTopRightRadius: radius.tabBar,
     borderBottomRightRadius: radius.tabBar,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaneContext, paneOf } from '@/components/layout/pane';
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
+import { RAIL_WIDTH } from '@/components/layout/windowLayout';
 import { COVERED, outOfReach } from '@/components/platform/concealment';
 
 /** Keeps a tab inside the insets that its bar or rail does not take, and out of reach while another shows. */
@@ -17,7 +18,7 @@ export function TabScene({ children }: { children: ReactNode }): ReactElement {
     marginTop: top,
     marginRight: right,
     marginBottom: hasRail ? bottom : 0,
-    marginLeft: hasRail ? 0 : left,
+    marginLeft: left + (hasRail ? RAIL_WIDTH : 0),
   };
   return (
     <View

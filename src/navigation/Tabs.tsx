@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useWindowLayout } from '@/components/layout/useWindowLayout';
 import { DreamsTab } from '@/screens/dreams/DreamsTab';
 import { HabitsTab } from '@/screens/habits/HabitsTab';
 import { MoodTab } from '@/screens/mood/MoodTab';
@@ -26,13 +25,13 @@ const screens = (
 );
 
 export function Tabs(): ReactElement {
-  const { hasRail } = useWindowLayout();
   return (
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+      // The rail places itself: `tabBarPosition` would move the screens in the tree, and lose their scroll.
+      screenOptions={{ headerShown: false }}
     >
       {screens}
     </Tab.Navigator>

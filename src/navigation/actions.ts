@@ -12,6 +12,8 @@ export const navigationRef = createNavigationContainerRef<RootRoutes>();
 
 const HOME: PaneRoute = { name: 'Home' };
 
+let routesOpened = 0;
+
 /**
  * Puts `routes` on top of a tab's Home. Screens that are already in place stay mounted, and any
  * that goes gets the chance to ask about unsaved changes.
@@ -21,10 +23,11 @@ export function setStack(stack: NavigationState, routes: PaneRoute[]): void {
     const { key, name, params } = stack.routes[place] ?? {};
     const isInPlace =
       name === route.name && JSON.stringify(params) === JSON.stringify(route.params);
-    return isInPlace ? { ...route, key } : route;
+    return { ...route, key: isInPlace && key ? key : `${route.name}-${++routesOpened}` };
   });
+  // A whole state keeps the stack's key, which a browser's history goes by.
   navigationRef.dispatch({
-    ...CommonActions.reset({ index: routes.length, routes: wanted }),
+    ...CommonActions.reset({ ...stack, index: routes.length, routes: wanted }),
     target: stack.key,
   });
 }

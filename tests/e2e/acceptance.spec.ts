@@ -99,7 +99,7 @@ test('check 4: three days in a row make a streak of 3, celebrated on the third',
     const chip = page.getByRole('button', { name: /^Meditate/ });
     await chip.click();
     await expect(chip).toHaveAccessibleName(
-      new RegExp(`^Meditate, 1/1 today, streak ${streak} days?, done$`),
+      new RegExp(`^Meditate, 1/1 today, ${streak} days? current streak, done$`),
     );
     await expect(page.getByTestId('celebration')).toHaveCount(streak === 3 ? 1 : 0);
   }

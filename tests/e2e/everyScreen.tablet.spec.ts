@@ -36,7 +36,9 @@ async function expectAccessible(page, name) {
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect
       .soft(
-        grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+        grave.flatMap(({ id, nodes }) =>
+          nodes.slice(0, 3).map(({ html }) => `${id}: ${html.slice(0, 160)}`),
+        ),
         `${name}, ${colorScheme}`,
       )
       .toEqual([]);
@@ -45,10 +47,7 @@ async function expectAccessible(page, name) {
 
 const names = Object.keys(SCREENS);
 for (const group of [0, 1, 2].map((part) => names.filter((_, place) => place % 3 === part))) {
-  // Known fault: axe reports label-content-name-mismatch on chips and rows.
-  test.fixme(`fit at every size and pass axe in both themes: ${group.join(', ')}`, async ({
-    page,
-  }) => {
+  test(`fit at every size and pass axe in both themes: ${group.join(', ')}`, async ({ page }) => {
     await start(page, { journal: fullJournal });
     for (const name of group) {
       await page.setViewportSize({ width: 390, height: 844 });

@@ -36,7 +36,7 @@ test('the intro turns by swipe and by button, and shows once', async ({ page }) 
 test("a second tap opens the day's log, which undoes and steps through dates", async ({ page }) => {
   await start(page, { journal: { habits: [meditate] } });
   await expect(chip(page, meditate)).toHaveAccessibleName(
-    'Meditate, 0/1 today, streak 0 days, not logged today',
+    'Meditate, 0/1 today, 0 days current streak, not logged today',
   );
   await chip(page, meditate).click();
   await expect(page.getByRole('img', { name: '1 of 1 habits met' })).toBeVisible();
@@ -48,7 +48,7 @@ test("a second tap opens the day's log, which undoes and steps through dates", a
   await button(page, 'Log this day').click();
   await button(page, 'Close').click();
   await expect(chip(page, meditate)).toHaveAccessibleName(
-    'Meditate, 0/1 today, streak 1 day, not logged today',
+    'Meditate, 0/1 today, 1 day current streak, not logged today',
   );
 });
 
@@ -166,8 +166,7 @@ for (const [reducedMotion, bursts] of [
   ['no-preference', 1],
   ['reduce', 0],
 ]) {
-  // Known fault: in the browser, the body of a toast takes taps.
-  test.fixme(`with motion "${reducedMotion}" a celebration lets taps through, and leaves by itself`, async ({
+  test(`with motion "${reducedMotion}" a celebration lets taps through, and leaves by itself`, async ({
     page,
   }) => {
     await page.emulateMedia({ reducedMotion });

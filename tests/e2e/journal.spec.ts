@@ -121,7 +121,7 @@ test("a task from Today's menu is due, done, dropped and reopened", async ({ pag
   await page.getByRole('switch', { name: 'Has a due date' }).click();
   await save(page);
   await expect(heading(page, 'Health')).toBeVisible();
-  await expect(button(page, 'Meditate')).toBeVisible();
+  await expect(button(page, 'Meditate, Every day')).toBeVisible();
 
   await openTab(page, 'Today');
   await expect(page.getByRole('button', { name: /, Health/ })).toHaveText([

@@ -63,10 +63,7 @@ test('the list sits beside its record, and a log in one pane shows in the other'
   await expect(heading(page, 'This week')).toBeVisible();
 });
 
-// Fails; the cause is not yet known.
-test.fixme('resizing keeps the tab, selection, scroll positions and an open sheet', async ({
-  page,
-}) => {
+test('resizing keeps the tab, selection, scroll positions and an open sheet', async ({ page }) => {
   await start(page, { journal, path: `/habits/${first.id}` });
   for (const [pane, distance] of [
     ['list-pane', 400],
@@ -119,8 +116,7 @@ test('typed text survives rotation and a change of tab, and saves one record', a
   expect((await exported(page)).habits.filter(({ name }) => name === 'Stretch')).toHaveLength(1);
 });
 
-// Fails; the cause is not yet known.
-test.fixme('every way out of a changed form asks first', async ({ page }) => {
+test('every way out of a changed form asks first', async ({ page }) => {
   await start(page, { journal, path: '/habits' });
   await row(page, first).click();
   await button(page, 'Edit').click();
@@ -155,6 +151,14 @@ test('a changed sheet asks too', async ({ page }) => {
   await expect(heading(page, 'Discard your changes?')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(field(page, 'Note')).toHaveValue('Half a thought');
+});
+
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await start(page);
+  await button(page, 'Log mood').click();
+  await expect(dialog(page)).toBeVisible();
+  await page.mouse.click(200, 400);
+  await expect(dialog(page)).toHaveCount(0);
 });
 
 test('a link to a record that is gone shows the list', async ({ page }) => {

@@ -57,7 +57,9 @@ inZone('America/New_York', 'the day the clocks go back is one day', async ({ pag
   await expect(chip(page, habit)).toContainText('1/1');
   await reopenAt(page, '2026-11-01T23:30:00-05:00');
   await expect(page.getByText('Sunday 1 November')).toBeVisible();
-  await expect(chip(page, habit)).toHaveAccessibleName('Meditate, 1/1 today, streak 2 days, done');
+  await expect(chip(page, habit)).toHaveAccessibleName(
+    'Meditate, 1/1 today, 2 days current streak, done',
+  );
 });
 
 inZone('Europe/Berlin', 'the day the clocks go forward shows once', async ({ page }) => {
@@ -97,12 +99,12 @@ inZone('America/Los_Angeles', 'flying west moves no date', async ({ page }) => {
     moodEntries: [aMood('2026-04-10T07:00:00+09:00', 4)],
   };
   await start(page, { at: '2026-04-11T20:00:00-07:00', journal });
-  await expect(chip(page, habit)).toHaveAccessibleName(/streak 2 days/);
+  await expect(chip(page, habit)).toHaveAccessibleName(/2 days current streak/);
   const file = await exported(page);
   expect(file).toMatchObject(journal);
   await importFile(page, file);
   await reopenAt(page, '2026-04-12T08:00:00-07:00');
-  await expect(chip(page, habit)).toHaveAccessibleName(/streak 3 days/);
+  await expect(chip(page, habit)).toHaveAccessibleName(/3 days current streak/);
   await page.goto('/mood');
   await expect(page.getByTestId('list-pane')).toContainText(/Friday 10 April.*Good · 07:00/);
   await button(page, 'Mood history').click();

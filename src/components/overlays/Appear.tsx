@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { motion } from '@/theme/motion';
 
-/** Fades in, rising by `rise` points. */
+/** Fades in, rising by `rise` points. Give `pointerEvents` as a prop: in an animated style, browsers ignore it. */
 export function Appear({ rise = 0, style, ...rest }: ViewProps & { rise?: number }): ReactElement {
   const shown = useSharedValue(0);
   useEffect(() => shown.set(withTiming(1, motion.normal)), [shown]);

@@ -66,6 +66,7 @@ export function Sheet({
       <Backdrop onClose={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.frame, usesDialogs && styles.centred]}
       >
         <Appear
@@ -103,7 +104,7 @@ export function Sheet({
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     flexShrink: 1,

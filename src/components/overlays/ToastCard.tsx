@@ -35,7 +35,12 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }, [id, announcement]);
 
   return (
-    <Appear rise={space.md} style={styles.toast} testID={celebration ? 'celebration' : 'toast'}>
+    <Appear
+      rise={space.md}
+      pointerEvents="box-none"
+      style={styles.toast}
+      testID={celebration ? 'celebration' : 'toast'}
+    >
       {celebration && !isStill && <Confetti milestone={celebration.milestone} />}
       <Gradient style={styles.background} />
       <View style={[styles.words, celebration && styles.roomy]}>
@@ -83,7 +88,6 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    pointerEvents: 'box-none',
   },
   background: {
     ...StyleSheet.absoluteFill,

@@ -37,7 +37,7 @@ export const habits = {
       monthly_one: 'month',
       monthly_other: 'months',
     },
-    streakSpoken: 'streak {{length}}',
+    streakSpoken: '{{length}} current streak',
     state: { met: 'done', logged: 'logged today', waiting: 'not logged today' },
     logsHint: 'Logs it for today',
     opensLogHint: "Opens the day's log",

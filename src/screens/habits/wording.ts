@@ -13,6 +13,9 @@ export function progressText(
   return t(`habits.${isPast ? 'pastProgress' : 'progress'}.${period}`, { progress, target });
 }
 
+export const goalText = ({ period, target }: Habit): string =>
+  t(`habits.goal.${period}`, { count: target });
+
 export const lengthText = (period: Period, count: number): string =>
   t(`habits.length.${period}`, { count });
 

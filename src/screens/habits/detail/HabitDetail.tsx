@@ -15,6 +15,7 @@ import { usePaneBack } from '@/screens/shared/usePaneBack';
 import { useHabitColor } from '@/theme/theme';
 
 import { habitActions } from '../habitActions';
+import { goalText } from '../wording';
 import { CalendarCard } from './CalendarCard';
 import { CompletionsCard } from './CompletionsCard';
 import { MilestoneCard } from './MilestoneCard';
@@ -24,14 +25,14 @@ import { StreakTiles } from './StreakTiles';
 import { WeekdayCard } from './WeekdayCard';
 
 export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
-  const { id, name, period, target, reminderTime, archived } = habit;
+  const { id, name, period, reminderTime, archived } = habit;
   const history = useHistory(habit);
   const color = useHabitColor(habit.color);
   const valueName = useJournal((state) => findValue(state, habit.valueId)?.name);
   const header = {
     title: name,
     subtitle: inLine(
-      t(`habits.goal.${period}`, { count: target }),
+      goalText(habit),
       valueName,
       reminderTime && t('habits.reminderAt', { time: reminderTime }),
     ),

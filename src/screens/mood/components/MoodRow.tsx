@@ -10,7 +10,7 @@ import { emotionName } from '@/screens/shared/emotions';
 import { deleteAction } from '@/screens/shared/menuActions';
 
 import { askToDeleteMood } from '../askToDeleteMood';
-import { levelFace, levelName, levelSpoken } from '../levels';
+import { levelFace, levelName } from '../levels';
 import { showMoodLog } from '../MoodLogSheet';
 
 export const MoodRow = memo(function MoodRow({ entry }: { entry: MoodEntry }): ReactElement {
@@ -20,7 +20,7 @@ export const MoodRow = memo(function MoodRow({ entry }: { entry: MoodEntry }): R
   return (
     <SwipeRowCard
       title={title}
-      label={spoken(levelSpoken(level), timeOf(timestamp), details, note)}
+      label={spoken(levelName(level), timeOf(timestamp), details, note)}
       actions={[deleteAction(() => askToDeleteMood(id))]}
       onPress={() => showMoodLog(entry)}
     >

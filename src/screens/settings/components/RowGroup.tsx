@@ -40,26 +40,30 @@ interface ActionProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabl
 }
 
 export function ActionRow({ icon, note, isDestructive, ...touchable }: ActionProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable accessibilityHint={note} {...touchable}>
-      <Row gap="snug">
-        <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
-        <Column grow>
-          <Text tone={isDestructive ? 'danger' : 'text'}>{touchable.label}</Text>
-          {note && (
-            <Text variant="caption" tone="secondary">
-              {note}
-            </Text>
-          )}
-        </Column>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
-      </Row>
-    </Touchable>
+    <View>
+      <Touchable {...touchable}>
+        <Row gap="snug">
+          <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
+          <Column grow>
+            <Text tone={isDestructive ? 'danger' : 'text'}>{touchable.label}</Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} tone="secondary" />
+        </Row>
+      </Touchable>
+      {note && (
+        <Text variant="caption" tone="secondary" style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   group: { marginBottom: space.sm },
   row: { paddingHorizontal: space.md, paddingVertical: space.snug },
+  note: { marginLeft: 32, marginBottom: space.xs },
   divided: { borderTopWidth: 1, borderTopColor: colors.line },
 }));

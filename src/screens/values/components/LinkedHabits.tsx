@@ -8,8 +8,10 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { t } from '@/i18n';
+import { spoken } from '@/i18n/phrases';
 import { showRecord } from '@/navigation/actions';
 import { HabitIcon } from '@/screens/habits/components/HabitIcon';
+import { goalText } from '@/screens/habits/wording';
 
 export function LinkedHabits({ valueId }: { valueId: string }): ReactElement {
   const habits = useJournal(
@@ -20,12 +22,13 @@ export function LinkedHabits({ valueId }: { valueId: string }): ReactElement {
       <SectionLabel>{t('values.habits')}</SectionLabel>
       {habits.length === 0 && <Text tone="secondary">{t('values.noHabits')}</Text>}
       {habits.map((habit) => (
-        <RowCard key={habit.id} label={habit.name} onPress={() => showRecord('habits', habit.id)}>
+        <RowCard
+          key={habit.id}
+          label={spoken(habit.name, goalText(habit))}
+          onPress={() => showRecord('habits', habit.id)}
+        >
           <HabitIcon habit={habit} />
-          <Titles
-            title={habit.name}
-            subtitle={t(`habits.goal.${habit.period}`, { count: habit.target })}
-          />
+          <Titles title={habit.name} subtitle={goalText(habit)} />
         </RowCard>
       ))}
     </Column>
