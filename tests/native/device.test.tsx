@@ -1,0 +1,65 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
+
+import { Picker } from '@/components/forms/Picker';
+import { deviceHaptics } from '@/services/haptics/deviceHaptics';
+
+import { nativeModule, stub } from './nativeModules';
+
+test('the database folder is kept out of iCloud before the file opens on its own connection', async () => {
+  const steps = [];
+  Object.assign(nativeModule('ExpoSQLite'), {
+    defaultDatabaseDirectory: '/Documents/SQLite',
+    ensureDatabasePathExistsAsync: async () => undefined,
+    NativeDatabase: class {
+      constructor(path, options) {
+        steps.push([path, options]);
+      }
+      async initAsync() {}
+    },
+  });
+  stub('BackupExclusion', 'excludeDirectory').mockImplementation(async (path) => steps.push(path));
+  await jest.requireActual('@/services/repository/sqlite/connect').connect();
+  expect(steps).toEqual([
+    '/Documents/SQLite',
+    ['/Documents/SQLite/journal.db', { useNewConnection: true }],
+  ]);
+});
+
+test('haptics ask for a light tick and a success, and a missing motor is no error', () => {
+  const impact = stub('ExpoHaptics', 'impactAsync').mockRejectedValue(new Error('no vibrator'));
+  const notification = stub('ExpoHaptics', 'notificationAsync');
+  deviceHaptics.tick();
+  deviceHaptics.success();
+  expect([impact.mock.calls, notification.mock.calls]).toEqual([[['light']], [['success']]]);
+});
+
+/** Answers the platform's picker with an instant, and returns what the picker was opened with. */
+const pickInstant = {
+  async ios(timestamp) {
+    const picker = screen.getByLabelText('When');
+    fireEvent(picker, 'change', { nativeEvent: { timestamp } });
+    return { value: picker.props.date, timeZoneName: picker.props.timeZoneName };
+  },
+  async android(timestamp, mode) {
+    const { open } = TurboModuleRegistry.getEnforcing('RNCDatePicker');
+    open.mockResolvedValue({ action: `${mode}SetAction`, timestamp });
+    await fireEventAsync.press(screen.getByRole('button'));
+    return open.mock.lastCall[0];
+  },
+}[Platform.OS];
+
+test.each([
+  ['date', '2026-06-10', '2026-06-10T12:00Z', '2026-03-29T12:00Z', '2026-03-29'],
+  ['time', '07:05', '2000-01-01T07:05Z', '2000-01-01T23:30Z', '23:30'],
+])(
+  'the %s picker carries wall-clock digits through UTC',
+  async (mode, value, shown, picked, result) => {
+    const onChange = jest.fn();
+    render(<Picker label="When" mode={mode} value={value} onChange={onChange} />);
+    const opened = await pickInstant(Date.parse(picked), mode);
+    expect(opened).toMatchObject({ value: Date.parse(shown), timeZoneName: 'UTC' });
+    expect(onChange.mock.calls).toEqual([[result]]);
+  },
+);
