@@ -5,8 +5,9 @@ import { t } from '.';
 type Length = 'long' | 'short';
 
 // Names come from the strings, not from Intl, whose formatters are slow to build on a phone.
+// Asking by place translates one name, where `returnObjects` would translate the whole list.
 const nameIn = (list: 'months' | 'weekdays', length: Length, place: number): string =>
-  t(`dates.${list}.${length}`, { returnObjects: true })[place] ?? '';
+  t(`dates.${list}.${length}.${place as 0}`);
 
 export const weekdayName = (weekday: number, length: Length): string =>
   nameIn('weekdays', length, weekday);
