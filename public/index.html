@@ -26,6 +26,9 @@
         scrollbar-width: none;
         overflow-anchor: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#1e130e, #f4ece3) !important;
         outline-offset: -2px;

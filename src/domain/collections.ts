@@ -42,6 +42,10 @@ export const sum = (values: readonly number[]): number => values.reduce((a, b) =
 export const wholePercent = (part: number, whole: number): number =>
   Math.round((part * 100) / whole);
 
+/** Rounds an average half up. `toFixed` alone gives 3.1 for 3.15, which a float holds as 3.1499…. */
+export const withDecimals = (average: number, places: number): string =>
+  (average + 1e-9).toFixed(places);
+
 export interface Tally<Label extends string = string> {
   label: Label;
   count: number;

@@ -14,6 +14,7 @@ const light = {
   tint: '#6B3F221C',
   danger: '#8C2B1E',
   outline: '#8A6C55',
+  switchOff: '#A69380',
   scrim: '#1E130E80',
   onGradient: '#F4ECE3',
 };
@@ -34,6 +35,7 @@ const dark: Palette = {
   tint: '#DDA87726',
   danger: '#F09A8A',
   outline: '#9A7F69',
+  switchOff: '#5C4A3C',
   scrim: '#000000A6',
   onGradient: '#F4ECE3',
 };

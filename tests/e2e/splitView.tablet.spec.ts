@@ -153,6 +153,27 @@ test('a changed sheet asks too', async ({ page }) => {
   await expect(field(page, 'Note')).toHaveValue('Half a thought');
 });
 
+test('a toast never covers the "+", where its Undo would be hit by mistake', async ({ page }) => {
+  await start(page, { journal });
+  await chip(page, first).click();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
+  for (const [width, height] of SIZES) {
+    await resize(page, width, height);
+    await expect
+      .poll(async () => {
+        const [toast, add] = await Promise.all(
+          [page.getByTestId('toast'), button(page, 'Add something')].map((part) =>
+            part.boundingBox(),
+          ),
+        );
+        const isApart = (start, size) =>
+          toast[start] + toast[size] <= add[start] || add[start] + add[size] <= toast[start];
+        return isApart('x', 'width') || isApart('y', 'height');
+      }, `${width}×${height}`)
+      .toBe(true);
+  }
+});
+
 test('a tap outside a sheet closes it', async ({ page }) => {
   await start(page);
   await button(page, 'Log mood').click();

@@ -31,7 +31,7 @@ const AXIS_WIDTH = 26;
 const LEAST_PITCH = 42;
 const MAX_BAR_WIDTH = 28;
 /** A period with nothing logged still shows a sliver, so that it reads as a miss and not as no data. */
-const SLIVER = 3;
+const LEAST_HEIGHT = { met: 3, unmet: 3, open: 9 };
 
 /** A wider chart shows more bars, not bigger ones. */
 export const barsThatFit = (width: number): number =>
@@ -60,7 +60,7 @@ export function BarChart({
     bars
       .map((bar, place) => {
         if (bar.state !== state || (bar.value === 0 && bar.target === undefined)) return '';
-        const barHeight = Math.max(SLIVER, baseline - yOf(bar.value));
+        const barHeight = Math.max(LEAST_HEIGHT[state], baseline - yOf(bar.value));
         return roundedBox(
           {
             x: leftOf(place) + (pitch - barWidth) / 2,

@@ -9,12 +9,11 @@ import { Text } from '../common/Text';
 interface Props {
   label: string;
   error?: string;
-  hint?: string;
   children: ReactNode;
 }
 
 /** A label above a control, and room below it for an error, so that one appearing moves nothing. */
-export function FieldFrame({ label, error, hint, children }: Props): ReactElement {
+export function FieldFrame({ label, error, children }: Props): ReactElement {
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
@@ -26,11 +25,11 @@ export function FieldFrame({ label, error, hint, children }: Props): ReactElemen
       {children}
       <Text
         variant="caption"
-        tone={error ? 'danger' : 'secondary'}
+        tone="danger"
         role={error ? 'alert' : undefined}
         style={styles.message}
       >
-        {error ?? hint}
+        {error}
       </Text>
     </Column>
   );

@@ -56,11 +56,9 @@ export function Segments<Option extends string | number>({
   );
 }
 
-export function SegmentsField<Option extends string | number>(
-  props: Props<Option> & { hint?: string },
-): ReactElement {
+export function SegmentsField<Option extends string | number>(props: Props<Option>): ReactElement {
   return (
-    <FieldFrame label={props.label} error={props.error} hint={props.hint}>
+    <FieldFrame label={props.label} error={props.error}>
       <Segments {...props} />
     </FieldFrame>
   );

@@ -18,7 +18,7 @@ export function Toggle({
 }: Field<boolean> & { label: string }): ReactElement {
   const colors = usePalette();
   // The browser's switch has its own name for the thumb colour when on.
-  const thumb = { thumbColor: colors.card, activeThumbColor: colors.card };
+  const thumb = { thumbColor: colors.onGradient, activeThumbColor: colors.onGradient };
   return (
     <View>
       <Touchable
@@ -33,8 +33,8 @@ export function Toggle({
       <View style={styles.switch} {...outOfReach(true)}>
         <Switch
           value={value}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-          ios_backgroundColor={colors.outline}
+          trackColor={{ false: colors.switchOff, true: colors.accent }}
+          ios_backgroundColor={colors.switchOff}
           {...thumb}
         />
       </View>

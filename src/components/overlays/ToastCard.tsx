@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, type Toast } from '@/application/toasts';
 import { spoken } from '@/i18n/phrases';
-import { GRADIENT_ACCENT, HABIT_COLORS, SHADOW } from '@/theme/colors';
+import { GRADIENT_ACCENT, GRADIENT_TRACK, HABIT_COLORS, SHADOW } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 
 import { Appear } from './Appear';
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
   background: {
     ...StyleSheet.absoluteFill,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: GRADIENT_TRACK,
     boxShadow: SHADOW,
     pointerEvents: 'none',
   },

@@ -29,11 +29,9 @@ function ToastStack({ toasts }: { toasts: Toast[] }): ReactElement {
   const isAtTop =
     isOverSheet || (press.y ?? 0) > Math.max(height - bottom - TOAST_REACH, height / 2);
 
-  // The floating "+" shares this corner: a message goes beside it, and a celebration above.
-  const clearOfAddButton = ({ celebration }: Toast): ViewStyle | false => {
-    if (isSplit) return styles.overRightPane;
-    return celebration ? toasts.length === 1 && styles.aboveAddButton : styles.besideAddButton;
-  };
+  // Nor may it cover the floating "+". Only a message on a phone goes beside it; the rest go above.
+  const clearOfAddButton = ({ id, celebration }: Toast): ViewStyle | false =>
+    celebration || isSplit ? id === newest && styles.aboveAddButton : styles.besideAddButton;
 
   const edge = isAtTop
     ? { top: insets.top + (isOverSheet ? space.sm : CLEAR_OF_HEADER) }
@@ -68,7 +66,6 @@ const styles = StyleSheet.create({
   slot: { alignItems: 'center', pointerEvents: 'box-none' },
   besideAddButton: { paddingRight: CLEAR_OF_ADD_BUTTON },
   aboveAddButton: { paddingBottom: CLEAR_OF_ADD_BUTTON },
-  overRightPane: { alignItems: 'flex-end' },
   host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   stack: {
     position: 'absolute',

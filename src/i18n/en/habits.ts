@@ -190,6 +190,12 @@ export const habits = {
       medkit: 'Medicine',
       language: 'Language',
       home: 'Home',
+      moon: 'Moon',
+      sunny: 'Sun',
+      brush: 'Brush',
+      school: 'Study',
+      paw: 'Pet',
+      'code-slash': 'Code',
       star: 'Star',
     },
     colors: {

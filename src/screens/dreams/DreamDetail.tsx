@@ -10,7 +10,7 @@ import { toDay } from '@/domain/calendar';
 import { headlineOf, type DreamEntry } from '@/domain/dreams/entries';
 import { ELEMENT_KINDS } from '@/domain/records/vocabulary';
 import { t } from '@/i18n';
-import { dayHeading } from '@/i18n/dates';
+import { fullDay } from '@/i18n/dates';
 import { editRecord } from '@/navigation/actions';
 import { EMOTION_ICONS, emotionName } from '@/screens/shared/emotions';
 import { RecordActions } from '@/screens/shared/RecordActions';
@@ -35,14 +35,19 @@ export function DreamDetail({
   return (
     <Page
       header={{
-        title,
-        subtitle: dayHeading(toDay(dream.date), today),
+        title: fullDay(toDay(dream.date), today, 'short'),
         onBack: usePaneBack(),
         actions,
       }}
     >
       <Card>
-        <Text selectable>{dream.text || dream.title}</Text>
+        {/* Not in the header, which would cut a long title short. */}
+        {dream.title ? (
+          <Text selectable variant="heading" role="heading" aria-level={2}>
+            {dream.title}
+          </Text>
+        ) : null}
+        {dream.text ? <Text selectable>{dream.text}</Text> : null}
         <Row wrap>
           <Badge text={t('dreams.vividnessOf', { vividness: dream.vividness })} />
           {dream.lucid && <Badge text={t('dreams.lucid')} />}

@@ -11,6 +11,7 @@ import { Text } from '@/components/common/Text';
 import { Segments } from '@/components/forms/Segments';
 import { Page } from '@/components/layout/Page';
 import { lastDays, type Day } from '@/domain/calendar';
+import { withDecimals } from '@/domain/collections';
 import { averageLevel, averagesByTimeOfDay, dailyAverages } from '@/domain/mood/insights';
 import { ONE_TO_FIVE } from '@/domain/records/vocabulary';
 import { t } from '@/i18n';
@@ -35,11 +36,13 @@ function DailyAverages({
   const points = dailyAverages(entries, range).map(({ day, average }) => ({ day, value: average }));
   const overall = averageLevel(entries);
   const verdict =
-    overall === null ? t('mood.noEntries') : t('mood.overall', { average: overall.toFixed(2) });
+    overall === null
+      ? t('mood.noEntries')
+      : t('mood.overall', { average: withDecimals(overall, 2) });
   const readings = points.map(
     ({ day, value }) =>
       value !== null &&
-      t('common.named', { label: dayAndMonth(day, today), value: value.toFixed(1) }),
+      t('common.named', { label: dayAndMonth(day, today), value: withDecimals(value, 1) }),
   );
   return (
     <ChartCard title={t('mood.daily')} caption={daySpan(range, today)} paging={paging}>
@@ -88,7 +91,7 @@ export function MoodHistory(): ReactElement {
                 key={time}
                 testID={`time-row-${time}`}
                 label={t(`mood.times.${time}`)}
-                figure={average?.toFixed(1) ?? t('common.noFigure')}
+                figure={average === null ? t('common.noFigure') : withDecimals(average, 1)}
                 share={(average ?? 0) / ONE_TO_FIVE.length}
               />
             ))}

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { lastDays, toDay } from '@/domain/calendar';
+import { withDecimals } from '@/domain/collections';
 import { UTC } from '@/domain/datetime';
 import { moodFromForm, moodToForm } from '@/domain/mood/form';
 import {
@@ -132,4 +133,14 @@ describe('values', () => {
     ].map((fields) => aTask(value, fields));
     expect(tasksDue(tasks, '2026-06-10')).toEqual([tasks[3], tasks[0]]);
   });
+});
+
+test('an average that ends in an exact half rounds up', () => {
+  expect(withDecimals(63 / 20, 1)).toBe('3.2');
+  for (let entries = 1; entries <= 200; entries++) {
+    for (let total = entries; total <= 5 * entries; total++) {
+      const hundredths = Math.floor((200 * total + entries) / (2 * entries));
+      expect(withDecimals(total / entries, 2).replace('.', '')).toBe(String(hundredths));
+    }
+  }
 });

@@ -28,6 +28,12 @@ const ICONS = [
   'medkit',
   'language',
   'home',
+  'moon',
+  'sunny',
+  'brush',
+  'school',
+  'paw',
+  'code-slash',
   'star',
 ] as const;
 const COLOR_NAMES = Object.keys(HABIT_COLORS) as (keyof typeof HABIT_COLORS)[];
@@ -35,7 +41,7 @@ const COLOR_NAMES = Object.keys(HABIT_COLORS) as (keyof typeof HABIT_COLORS)[];
 function Swatches({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <FieldFrame label={label}>
-      <Row wrap role="radiogroup" aria-label={label}>
+      <Row wrap gap="none" role="radiogroup" aria-label={label}>
         {children}
       </Row>
     </FieldFrame>
@@ -93,5 +99,12 @@ export function ColorField({ value, onChange }: Field<string>): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  swatch: { alignItems: 'center', borderRadius: radius.round, backgroundColor: colors.card },
+  // The gap is drawn inside the target, so that eight fit across a phone.
+  swatch: {
+    borderWidth: 2,
+    borderColor: colors.page,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
 }));

@@ -7,6 +7,7 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import type { Field } from '@/components/forms/useForm';
 import { ONE_TO_FIVE } from '@/domain/records/vocabulary';
 import { t } from '@/i18n';
+import { inLine } from '@/i18n/phrases';
 import { MOOD_GRADIENT } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -17,9 +18,8 @@ export function LevelField({ value, onChange, error }: Field<number | undefined>
   const styles = useStyles();
   return (
     <FieldFrame
-      label={t('mood.level')}
+      label={inLine(t('mood.level'), value !== undefined && levelName(value))}
       error={error}
-      hint={value === undefined ? undefined : levelName(value)}
     >
       <LinearGradient
         colors={MOOD_GRADIENT}

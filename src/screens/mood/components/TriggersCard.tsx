@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
+import { withDecimals } from '@/domain/collections';
 import { MIN_ENTRIES_PER_TRIGGER, triggerEffects } from '@/domain/mood/insights';
 import type { MoodEntry } from '@/domain/records/types';
 import { t } from '@/i18n';
@@ -21,7 +22,10 @@ export function TriggersCard({ entries }: { entries: MoodEntry[] }): ReactElemen
         <Row key={trigger} accessible testID={`trigger-row-${trigger}`}>
           <Titles
             title={trigger}
-            subtitle={t('mood.triggerDetail', { average: average.toFixed(1), entries: count })}
+            subtitle={t('mood.triggerDetail', {
+              average: withDecimals(average, 1),
+              entries: count,
+            })}
           />
           <Text variant="heading" tone={effect < 0 ? 'danger' : 'text'}>
             {effectText(effect)}

@@ -38,7 +38,7 @@ export const ValueRow = memo(function ValueRow({
       title={value.name}
       label={spoken(value.name, domain, ...scores, gapText)}
       isCurrent={isSelected}
-      cardStyle={gapText && { borderColor: danger }}
+      cardStyle={gapText && { borderLeftColor: danger, borderLeftWidth: 5 }}
       actions={valueActions(value)}
       onPress={() => showRecord('values', value.id)}
     >
