@@ -34,7 +34,11 @@ export const tagUpTo = (limit: number): Text =>
   );
 
 export const date = z.string().check(rule('date', isIsoDate));
-export const dateTime = z.string().check(rule('dateTime', isIsoDateTime));
+// RFC 3339 allows a space for the T, and databases write one. Sorting as text needs a single form.
+export const dateTime = z.string().check(
+  z.overwrite((text: string) => text.replace(' ', 'T')),
+  rule('dateTime', isIsoDateTime),
+);
 export const clockTime = z.string().check(rule('time', isClockTime));
 export const hexColor = z
   .string()

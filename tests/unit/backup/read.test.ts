@@ -34,6 +34,7 @@ const reversedKeys = (_, value) =>
 test.each([
   ['as it is', text],
   ['with a byte-order mark and CRLF', `\ufeff${text.replaceAll('\n', '\r\n')}\r\n`],
+  ['with a space between date and time', text.replace(/(?<=\d)T(?=\d)/g, ' ')],
   ['with tabs and keys in another order', JSON.stringify(original, reversedKeys, '\t')],
   [
     'with everything beyond ASCII escaped',
