@@ -124,7 +124,7 @@ export function undoLog(id: string): Promise<boolean> {
 }
 
 /** The moved log gets a new id, so that merging an older export cannot move it back. */
-export function moveLogToDayBefore(id: string): Promise<LogResult | undefined> {
+function moveLogToDayBefore(id: string): Promise<LogResult | undefined> {
   return command(async () => {
     const log = await storedLog(id);
     return log && storeLog(log.habitId, toDay(log.date) - 1, log.createdAt, log);

@@ -5,7 +5,7 @@ import { aBackup, aHabit, aLog } from '../support/records';
 const seeded = seededJournal({ days: 400, habits: 3, today: '2026-06-10' });
 
 /** The widest figures a row can hold: a 50-letter name, 31/31, and a streak of 100. */
-export const extreme = aHabit({
+const extreme = aHabit({
   id: 'extreme',
   name: 'W'.repeat(25) + 'm'.repeat(25),
   period: 'monthly',

@@ -7,7 +7,7 @@ import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 import { Plot } from './Plot';
 import { polyline, roundedBox } from './shapes';
 
-export interface Bar {
+interface Bar {
   value: number;
   target?: number;
   /** Solid, outlined, or outlined with dashes: never told apart by colour alone. */

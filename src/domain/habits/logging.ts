@@ -4,7 +4,7 @@ import { NIGHT_ENDS_AT_HOUR } from '../timeOfDay';
 import type { History } from './history';
 import { currentStreak } from './streaks';
 
-export const MILESTONES = [3, 7, 30, 100] as const;
+const MILESTONES = [3, 7, 30, 100] as const;
 export type Milestone = (typeof MILESTONES)[number];
 
 export type LogRefusal = 'future' | 'capped';

@@ -1,7 +1,6 @@
 export const common = {
   app: { name: 'Dream Journal' },
   common: {
-    add: 'Add',
     archive: 'Archive',
     archivedSection: 'Archived ({{count}})',
     back: 'Back',
@@ -9,7 +8,6 @@ export const common = {
     close: 'Close',
     closeActions: 'Hide actions',
     delete: 'Delete',
-    dismiss: 'Dismiss',
     edit: 'Edit',
     earlier: 'Earlier',
     later: 'Later',

@@ -90,7 +90,7 @@ export const habits = {
     bestStreak: 'Best streak',
     rate: 'Last 30 days',
     rateLong: 'Last 30 days · {{met}} of {{length}}',
-    rateShort: '30 days · {{met}} of {{of}}',
+    rateShort: '30 days · {{met}}/{{of}}',
     milestone: 'Next milestone',
     toMilestone: '{{left}} to go',
     pastMilestones: 'Every milestone reached',
