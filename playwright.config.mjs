@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium.mjs';
@@ -12,7 +14,7 @@ export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -128,3 +128,16 @@ test('a large import is all or nothing when the page closes, and starts with no 
     expect(await reopened.evaluate(() => window.sawEmptyState)).toBe(false);
   }
 });
+
+test('a slow start is not taken for a second tab', async ({ page }) => {
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...args) => {
+      const answer = request(...args);
+      for (const until = Date.now() + 2500; Date.now() < until;);
+      return answer;
+    };
+  });
+  await page.goto('/');
+  await expect(page.getByTestId('intro-skip')).toBeVisible();
+});
