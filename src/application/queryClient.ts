@@ -12,6 +12,8 @@ export const queryClient = new QueryClient({
 export async function refresh(area?: Area): Promise<void> {
   const queryKey = area ? [area] : [];
   queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+  // A paused read would otherwise resume by showing its old answer.
+  await queryClient.resetQueries({ queryKey, type: 'inactive' });
   // A first read still under way would otherwise be taken as fresh.
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
