@@ -133,7 +133,10 @@ test("check 6: at midday the streak still counts yesterday's run", async ({ page
   });
   await expect(page.getByTestId('streak-current')).toHaveText(/^4 days/);
   await expect(page.getByTestId('streak-best')).toHaveText(/^4 days/);
-  await expect(page.getByTestId('completion-rate')).toHaveText(/^80%.*4( of |\/)5/);
+  const caption = { phone: '30 days · 4/5', tablet: 'Last 30 days · 4 of 5 days' }[
+    test.info().project.name
+  ];
+  await expect(page.getByTestId('completion-rate')).toHaveText(`80%${caption}`);
   await expect(page.getByText('1 more today makes it 5 days')).toBeVisible();
 });
 

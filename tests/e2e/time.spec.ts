@@ -8,6 +8,7 @@ import {
   heading,
   importFile,
   listRow,
+  openTab,
   reopenAt,
   save,
   start,
@@ -30,7 +31,7 @@ async function logDream(page) {
   await field(page, 'Title').fill('Stairs');
   await save(page);
   await expect(heading(page, 'Stairs')).toBeVisible();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
 }
 
 inZone('America/Chicago', 'an evening west of Greenwich stays on its date', async ({ page }) => {

@@ -1,4 +1,5 @@
 // Builders for valid records. Each takes only the fields that a test cares about.
+import { addDays } from './plainHabitRules';
 
 const STAMP = '2026-01-01T08:00:00+00:00';
 let lastId = 0;
@@ -27,9 +28,7 @@ export const aLog = (habit, date, fields = {}) => ({
 
 /** One log a day, for `days` days from `first`. */
 export const dailyLogs = (habit, first, days) =>
-  Array.from({ length: days }, (_, step) =>
-    aLog(habit, new Date(Date.parse(first) + step * 86_400_000).toISOString().slice(0, 10)),
-  );
+  Array.from({ length: days }, (_, step) => aLog(habit, addDays(first, step)));
 
 export const aDream = (fields = {}) => ({
   id: nextId('dream'),
