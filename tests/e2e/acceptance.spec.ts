@@ -19,6 +19,7 @@ import {
   save,
   start,
   test,
+  withTimeHeld,
 } from './app';
 import { aDream, aHabit, aLog, anElement, aTask, aValue, dailyLogs } from '../support/records';
 
@@ -97,13 +98,16 @@ test('check 4: three days in a row make a streak of 3, celebrated on the third',
   for (const streak of [1, 2, 3]) {
     await reopenAt(page, `2026-06-${9 + streak}T09:00:00Z`);
     const chip = page.getByRole('button', { name: /^Meditate/ });
-    await chip.click();
-    await expect(chip).toHaveAccessibleName(
-      new RegExp(`^Meditate, 1/1 today, ${streak} days? current streak, done$`),
-    );
-    await expect(page.getByTestId('celebration')).toHaveCount(streak === 3 ? 1 : 0);
+    await withTimeHeld(page, async () => {
+      await chip.click();
+      await expect(chip).toHaveAccessibleName(
+        new RegExp(`^Meditate, 1/1 today, ${streak} days? current streak, done$`),
+      );
+      await expect(page.getByTestId('celebration')).toHaveText(
+        streak === 3 ? [/3-day streak!/] : [],
+      );
+    });
   }
-  await expect(page.getByTestId('celebration')).toContainText('3-day streak!');
   await page.goto('/habits');
   await listRow(page, 'Meditate').click();
   await expect(page.getByTestId('streak-current')).toHaveText(/^3 days/);

@@ -44,6 +44,22 @@ export async function reopenAt(page, time, path = '/today') {
   await page.goto(path);
 }
 
+/** Stops the app's timers during `steps`, so that a toast stays however slow the machine is. */
+export async function withTimeHeld(page, steps) {
+  // The clock only pauses at a time to come, and no test lasts long enough to pass this one.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + test.info().timeout);
+  await steps();
+  await page.clock.resume();
+}
+
+/** Returns once the app has heard of the new size: observers report after a frame's resize events. */
+export async function resize(page, width, height) {
+  await page.setViewportSize({ width, height });
+  await page.evaluate(
+    () => new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body)),
+  );
+}
+
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const choice = (scope, name) => scope.getByRole('radio', { name, exact: true });
 export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });

@@ -13,6 +13,7 @@ import {
   save,
   start,
   test,
+  withTimeHeld,
 } from './app';
 import { aHabit, aLog, dailyLogs } from '../support/records';
 
@@ -116,10 +117,14 @@ test('archive by swipe with Undo, restore, reorder, and delete with a count', as
   await page.mouse.down();
   await page.mouse.move(100, 100, { steps: 10 });
   await page.mouse.up();
-  await button(page, 'Archive').click();
-  await expect(page.getByTestId('toast')).toContainText('Periods missed meanwhile end its streak');
-  await expect(row(page, meditate)).toHaveCount(0);
-  await button(page, 'Undo').click();
+  await withTimeHeld(page, async () => {
+    await button(page, 'Archive').click();
+    await expect(page.getByTestId('toast')).toContainText(
+      'Periods missed meanwhile end its streak',
+    );
+    await expect(row(page, meditate)).toHaveCount(0);
+    await button(page, 'Undo').click();
+  });
 
   await row(page, meditate).click();
   await chooseFromMenu(page, 'Archive');
@@ -173,16 +178,18 @@ for (const [reducedMotion, bursts] of [
     await start(page, {
       journal: { habits: [meditate], habitLogs: dailyLogs(meditate, '2026-06-04', 6) },
     });
-    await chip(page, meditate).click();
-    const celebration = page.getByRole('status').getByTestId('celebration');
-    await expect(celebration).toContainText('7-day streak!Meditate · next stop 30');
-    await expect(page.getByTestId('confetti')).toHaveCount(bursts);
-    const takesTaps = await celebration.evaluate((toast) => {
-      const { x, y, height } = toast.getBoundingClientRect();
-      return toast.contains(document.elementFromPoint(x + 100, y + height / 2));
+    await withTimeHeld(page, async () => {
+      await chip(page, meditate).click();
+      const celebration = page.getByRole('status').getByTestId('celebration');
+      await expect(celebration).toContainText('7-day streak!Meditate · next stop 30');
+      await expect(page.getByTestId('confetti')).toHaveCount(bursts);
+      const takesTaps = await celebration.evaluate((toast) => {
+        const { x, y, height } = toast.getBoundingClientRect();
+        return toast.contains(document.elementFromPoint(x + 100, y + height / 2));
+      });
+      expect(takesTaps).toBe(false);
+      await page.clock.fastForward(6000);
+      await expect(celebration).toHaveCount(0);
     });
-    expect(takesTaps).toBe(false);
-    await page.clock.fastForward(6000);
-    await expect(celebration).toHaveCount(0);
   });
 }

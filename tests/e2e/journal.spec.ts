@@ -1,5 +1,6 @@
 import {
   button,
+  chip,
   choice,
   dialog,
   expect,
@@ -19,12 +20,17 @@ test('a half-written dream is back after the app is killed, until it is discarde
   context,
 }) => {
   const narrative = 'The stairs went on and on. '.repeat(500);
-  await start(page, { path: '/dreams/new' });
+  const habit = aHabit();
+  await start(page, { journal: { habits: [habit] }, path: '/dreams/new' });
   await field(page, 'Narrative').fill(narrative);
   await expect(page.getByRole('alert')).toHaveText(
     'Use at most 10,000 characters. This has 13,500.',
   );
-  await page.waitForTimeout(1000);
+  await page.clock.runFor(1000);
+  // Writes run in order, so once this tick shows, the draft of that second is stored.
+  await openTab(page, 'Today');
+  await chip(page, habit).click();
+  await expect(chip(page, habit)).toContainText('1/1');
   await page.close();
 
   const reopened = await context.newPage();

@@ -10,10 +10,12 @@ import {
   importFile,
   listRow,
   openTab,
+  resize,
   row,
   save,
   start,
   test,
+  withTimeHeld,
 } from './app';
 import { SIZES } from './sizes';
 import { aBackup, aDream, aHabit, aValue, dailyLogs } from '../support/records';
@@ -27,7 +29,6 @@ const journal = {
   values: [aValue()],
 };
 
-const resize = (page, width, height) => page.setViewportSize({ width, height });
 const scrollOf = (page, pane) =>
   page
     .getByTestId(pane)
@@ -155,23 +156,20 @@ test('a changed sheet asks too', async ({ page }) => {
 
 test('a toast never covers the "+", where its Undo would be hit by mistake', async ({ page }) => {
   await start(page, { journal });
-  await chip(page, first).click();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
-  for (const [width, height] of SIZES) {
-    await resize(page, width, height);
-    await expect
-      .poll(async () => {
-        const [toast, add] = await Promise.all(
-          [page.getByTestId('toast'), button(page, 'Add something')].map((part) =>
-            part.boundingBox(),
-          ),
-        );
-        const isApart = (start, size) =>
-          toast[start] + toast[size] <= add[start] || add[start] + add[size] <= toast[start];
-        return isApart('x', 'width') || isApart('y', 'height');
-      }, `${width}×${height}`)
-      .toBe(true);
-  }
+  await withTimeHeld(page, async () => {
+    await chip(page, first).click();
+    await page.getByTestId('toast').waitFor();
+    await page.clock.runFor(1000);
+    await expect(page.getByTestId('toast')).toHaveCSS('opacity', '1');
+    for (const [width, height] of SIZES) {
+      await resize(page, width, height);
+      const toast = await page.getByTestId('toast').boundingBox();
+      const add = await button(page, 'Add something').boundingBox();
+      const isApart = (start, size) =>
+        toast[start] + toast[size] <= add[start] || add[start] + add[size] <= toast[start];
+      expect(isApart('x', 'width') || isApart('y', 'height'), `${width}×${height}`).toBe(true);
+    }
+  });
 });
 
 test('a tap outside a sheet closes it', async ({ page }) => {
