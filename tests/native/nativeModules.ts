@@ -1,7 +1,8 @@
 // Loaded before every test. Each Expo library's own code then runs, over native modules that tests fill in.
 import { jest } from '@jest/globals';
 
-const FILLED_IN_BY_TESTS = /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion/;
+const FILLED_IN_BY_TESTS =
+  /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion|EscapeKey/;
 const modules = {};
 
 export const nativeModule = (name) =>

@@ -46,7 +46,7 @@ describe('the default native configuration', () => {
     ).toEqual([]);
   });
 
-  test('links the module that keeps the database out of iCloud', () => {
+  test('links our own modules, for the exclusion from iCloud and the Escape key', () => {
     const { modules } = expoCommand([
       'node_modules/expo/bin/autolinking',
       'resolve',
@@ -54,6 +54,7 @@ describe('the default native configuration', () => {
       'apple',
     ]);
     expect(JSON.stringify(modules)).toContain('BackupExclusionModule');
+    expect(JSON.stringify(modules)).toContain('EscapeKeyModule');
   });
 
   test('has no updates', () => {

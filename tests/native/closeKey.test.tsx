@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import {
   control,
@@ -14,15 +14,25 @@ import {
   TABLET,
   type,
 } from './app';
+import { nativeModule } from './nativeModules';
 import { aHabit } from '../support/records';
 
-async function pressBack() {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+const { key, send, lastTab } = {
+  android: {
+    key: 'Back',
+    send: () => DeviceEventEmitter.emit('hardwareBackPress'),
+    lastTab: 'Today',
+  },
+  ios: { key: 'Escape', send: () => nativeModule('EscapeKey').emit('onEscape'), lastTab: 'Habits' },
+}[Platform.OS];
+
+async function pressKey() {
+  act(send);
   await settle();
 }
 
 test.each([PHONE, TABLET])(
-  'at width $width, Back unwinds one layer at a time and guards a form',
+  `at width $width, ${key} unwinds one layer at a time and guards a form`,
   async (size) => {
     await launch({ size, journal: { habits: [aHabit()] } });
     await openTab('Habits');
@@ -30,17 +40,17 @@ test.each([PHONE, TABLET])(
     await press('Edit');
     await type('Name', 'Changed');
 
-    await pressBack();
+    await pressKey();
     expect(heading('Discard your changes?')).toBeOnTheScreen();
-    await pressBack();
+    await pressKey();
     expect(field('Name')).toHaveDisplayValue('Changed');
-    await pressBack();
+    await pressKey();
     await press('Discard');
     expect(heading('Meditate')).toBeOnTheScreen();
-    await pressBack();
+    await pressKey();
     expect(heading('Meditate')).toBeNull();
     expect(heading('Habits')).toBeOnTheScreen();
-    await pressBack();
-    expect(control('Today', 'tab')).toBeSelected();
+    await pressKey();
+    expect(control(lastTab, 'tab')).toBeSelected();
   },
 );
