@@ -11,18 +11,19 @@ const AUTOSAVE_MS = 400;
 export function useAutosave(draftId: string, { values, isDirty }: Form<DreamForm>): void {
   const [session] = useState(() => beginDraft(draftId));
   const draft = isDirty ? values : undefined;
-  const kept = useRef(JSON.stringify(draft));
+  const lastTried = useRef(JSON.stringify(draft));
 
-  const save = useEffectEvent(() => {
+  const save = useEffectEvent((onlyIfChanged: boolean) => {
     const json = JSON.stringify(draft);
-    if (json === kept.current) return;
-    kept.current = json;
+    if (onlyIfChanged && json === lastTried.current) return;
+    lastTried.current = json;
     void keepDraft(session, draft);
   });
 
   useEffect(() => {
-    const beat = setInterval(() => save(), AUTOSAVE_MS);
-    const leaving = AppState.addEventListener('change', () => save());
+    const beat = setInterval(() => save(true), AUTOSAVE_MS);
+    // Leaving is the last chance, also for a draft whose write failed.
+    const leaving = AppState.addEventListener('change', () => save(false));
     return () => {
       clearInterval(beat);
       leaving.remove();
