@@ -48,6 +48,17 @@ test('resizing keeps the very same field, with what was typed', async () => {
   }
 });
 
+test('the "+" still shows that its menu is open after moving to the rail', async () => {
+  await launch({ journal });
+  await press('Add something');
+  await resize(TABLET);
+  const [underMenu] = screen.getAllByLabelText('Add something', { includeHiddenElements: true });
+  expect(underMenu).toBeExpanded();
+  await press('Add habit', 'menuitem');
+  await openTab('Today');
+  expect(control('Add something')).toBeCollapsed();
+});
+
 test('text at 200% falls back to one pane', async () => {
   await launch({ size: { width: 820, height: 1180, fontScale: 2 }, journal });
   await openTab('Habits');

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { Gradient } from '@/components/common/Gradient';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { present } from '@/components/overlays/overlays';
+import { present, useOverlays } from '@/components/overlays/overlays';
 import { t } from '@/i18n';
 import { SHADOW } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
@@ -18,30 +18,25 @@ import { useIsTabEmpty } from './useIsTabEmpty';
 
 export const ADD_BUTTON_SIZE = 56;
 
+function openMenu(): void {
+  present((close) => <AddMenu buttonSize={ADD_BUTTON_SIZE} onClose={close} />);
+}
+
 /** Adds the tab's record, or on Today opens a menu of them all. */
 export function AddButton({ tab }: { tab: TabName }): ReactElement | null {
   const isEmpty = useIsTabEmpty(tab);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  // Not state of its own: a rotation can replace this button while the menu stays open.
+  const isMenuOpen = useOverlays(({ stack }) =>
+    stack.some(({ element }) => element.type === AddMenu),
+  );
   const degrees = useDerivedValue(() => withTiming(isMenuOpen ? 45 : 0, motion.normal));
   const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
   if (isEmpty !== false) return null;
 
-  function openMenu(): void {
-    setMenuOpen(true);
-    present((close) => (
-      <AddMenu
-        buttonSize={ADD_BUTTON_SIZE}
-        onClose={() => {
-          setMenuOpen(false);
-          close();
-        }}
-      />
-    ));
-  }
-
   return (
     <Touchable
       label={t(`add.${tab}`)}
+      aria-expanded={tab === 'today' ? isMenuOpen : undefined}
       style={styles.button}
       onPress={() => (tab === 'today' ? openMenu() : addRecord(tab))}
     >
