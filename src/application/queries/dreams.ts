@@ -60,14 +60,6 @@ export function useHasDreamOn(day: Day): boolean | undefined {
   );
 }
 
-export function useHasDreams(enabled: boolean): boolean | undefined {
-  return useStored(
-    ['dreams', 'any'],
-    async (repository) => (await repository.list('dreams', { limit: 1 })).length > 0,
-    { enabled },
-  );
-}
-
 export function useDrafts(): DreamDraft[] | undefined {
   return useStored(['drafts'], (repository) => repository.list('dreamDrafts'));
 }

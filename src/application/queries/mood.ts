@@ -62,11 +62,3 @@ export function useKnownTriggers(): string[] | undefined {
     return tally(entries.map(({ triggers }) => triggers)).map(({ label }) => label);
   });
 }
-
-export function useHasMoods(enabled: boolean): boolean | undefined {
-  return useStored(
-    ['mood', 'any'],
-    async (repository) => (await repository.list('moodEntries', { limit: 1 })).length > 0,
-    { enabled },
-  );
-}

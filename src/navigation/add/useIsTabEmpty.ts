@@ -1,5 +1,4 @@
-import { useHasDreams } from '@/application/queries/dreams';
-import { useHasMoods } from '@/application/queries/mood';
+import { useHasAny } from '@/application/queries/useHasAny';
 import { useJournal } from '@/application/store';
 
 import type { TabName } from '../routes';
@@ -9,8 +8,8 @@ export function useIsTabEmpty(tab: TabName): boolean | undefined {
   const hasActiveHabits = useJournal((state) => state.habits.some((habit) => !habit.archived));
   const hasHabits = useJournal((state) => state.habits.length > 0);
   const hasValues = useJournal((state) => state.values.length > 0);
-  const hasDreams = useHasDreams(tab === 'dreams');
-  const hasMoods = useHasMoods(tab === 'mood');
+  const hasDreams = useHasAny('dreams', tab === 'dreams');
+  const hasMoods = useHasAny('mood', tab === 'mood');
   const hasRecords = {
     today: hasActiveHabits,
     habits: hasHabits,

@@ -1,19 +1,11 @@
 import { deleteDream } from '@/application/dreams';
-import { confirm } from '@/components/overlays/ask';
 import type { MenuAction } from '@/components/overlays/menu';
 import { t } from '@/i18n';
+import { confirmDelete } from '@/screens/shared/confirmDelete';
 import { deleteAction } from '@/screens/shared/menuActions';
 
-export function dreamActions(id: string): MenuAction[] {
-  return [
-    deleteAction(async () => {
-      if (
-        await confirm(
-          { title: t('dreams.deleteTitle'), body: t('common.cannotUndo') },
-          t('common.delete'),
-        )
-      )
-        await deleteDream(id);
-    }),
-  ];
+async function askToDelete(id: string): Promise<void> {
+  if (await confirmDelete(t('dreams.deleteTitle'))) await deleteDream(id);
 }
+
+export const dreamActions = (id: string): MenuAction[] => [deleteAction(() => askToDelete(id))];

@@ -1,19 +1,16 @@
 import { archiveHabit, countLogs, deleteHabit, restoreHabit } from '@/application/habits';
-import { confirm } from '@/components/overlays/ask';
 import type { MenuAction } from '@/components/overlays/menu';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { closeRecord } from '@/navigation/actions';
+import { confirmDelete } from '@/screens/shared/confirmDelete';
 import { archiveOrRestoreAction, deleteAction } from '@/screens/shared/menuActions';
 
 async function askToDelete({ id, name }: Habit): Promise<void> {
   const count = await countLogs(id);
   if (count === undefined) return;
-  const wording = {
-    title: t('habits.deleteTitle', { name }),
-    body: t('habits.deleteBody', { count }),
-  };
-  if (await confirm(wording, t('common.delete'))) await deleteHabit(id);
+  if (await confirmDelete(t('habits.deleteTitle', { name }), t('habits.deleteBody', { count })))
+    await deleteHabit(id);
 }
 
 async function archive(habit: Habit): Promise<void> {

@@ -6,12 +6,11 @@ import { Text } from '@/components/common/Text';
 import { confirm } from '@/components/overlays/ask';
 import type { StreakChange } from '@/domain/habits/streaks';
 import { t } from '@/i18n';
+import { lengthText } from '@/screens/habits/wording';
 
 function changeText({ figure, before, after }: StreakChange): string {
   const size = ({ length, period }: StreakChange['before']): string =>
-    before.period === after.period
-      ? String(length)
-      : t(`habits.length.${period}`, { count: length });
+    before.period === after.period ? String(length) : lengthText(period, length);
   return t(`streakChanges.${figure}`, { before: size(before), after: size(after) });
 }
 

@@ -3,8 +3,7 @@ import { AppState } from 'react-native';
 
 import { syncReminders } from '@/application/reminders';
 import { keepTime } from '@/application/startup';
-
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE } from '@/domain/datetime';
 
 /** Rolls the screens over on the minute, and catches up on return to the foreground. */
 export function useLifecycle(): void {
@@ -16,7 +15,7 @@ export function useLifecycle(): void {
           keepTime();
           waitForNextMinute();
         },
-        MINUTE_MS - (Date.now() % MINUTE_MS),
+        MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE),
       );
     };
     waitForNextMinute();

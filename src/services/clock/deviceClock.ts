@@ -1,6 +1,6 @@
-import type { Clock } from './types';
+import { MS_PER_MINUTE } from '@/domain/datetime';
 
-const MS_PER_MINUTE = 60_000;
+import type { Clock } from './types';
 
 function newFormatter(): Intl.DateTimeFormat {
   const digits = 'numeric';
