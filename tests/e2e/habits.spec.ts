@@ -183,12 +183,13 @@ for (const [reducedMotion, bursts] of [
       const celebration = page.getByRole('status').getByTestId('celebration');
       await expect(celebration).toContainText('7-day streak!Meditate · next stop 30');
       await expect(page.getByTestId('confetti')).toHaveCount(bursts);
+      await page.clock.runFor(500);
       const takesTaps = await celebration.evaluate((toast) => {
         const { x, y, height } = toast.getBoundingClientRect();
         return toast.contains(document.elementFromPoint(x + 100, y + height / 2));
       });
       expect(takesTaps).toBe(false);
-      await page.clock.fastForward(6000);
+      await page.clock.fastForward(5500);
       await expect(celebration).toHaveCount(0);
     });
   });
