@@ -4,8 +4,12 @@ import { AppState } from 'react-native';
 
 import { launch, press, settle, type } from './app';
 
-test('a draft that could not be stored is tried again when the app is left', async () => {
+test('a draft that could not be stored is tried again when the app is left, until it is stored', async () => {
   const listening = jest.spyOn(AppState, 'addEventListener');
+  async function leave() {
+    act(() => listening.mock.calls.forEach(([, listener]) => listener('background')));
+    await settle();
+  }
   const { database, repository } = await launch();
   await press("Log last night's dream");
   database.isFull = true;
@@ -15,7 +19,10 @@ test('a draft that could not be stored is tried again when the app is left', asy
   expect(await repository.list('dreamDrafts')).toEqual([]);
 
   database.isFull = false;
-  act(() => listening.mock.calls.forEach(([, listener]) => listener('background')));
-  await settle();
+  await leave();
   expect(await repository.list('dreamDrafts')).toMatchObject([{ form: { title: 'Stairs' } }]);
+
+  const writes = jest.spyOn(database, 'write');
+  await leave();
+  expect(writes).not.toHaveBeenCalled();
 });

@@ -12,18 +12,19 @@ export function useAutosave(draftId: string, { values, isDirty }: Form<DreamForm
   const [session] = useState(() => beginDraft(draftId));
   const draft = isDirty ? values : undefined;
   const lastTried = useRef(JSON.stringify(draft));
+  const hasFailed = useRef(false);
 
-  const save = useEffectEvent((onlyIfChanged: boolean) => {
+  const save = useEffectEvent(async (evenIfUnchanged: boolean) => {
     const json = JSON.stringify(draft);
-    if (onlyIfChanged && json === lastTried.current) return;
+    if (json === lastTried.current && !evenIfUnchanged) return;
     lastTried.current = json;
-    void keepDraft(session, draft);
+    hasFailed.current = !(await keepDraft(session, draft));
   });
 
   useEffect(() => {
-    const beat = setInterval(() => save(true), AUTOSAVE_MS);
+    const beat = setInterval(() => save(false), AUTOSAVE_MS);
     // Leaving is the last chance, also for a draft whose write failed.
-    const leaving = AppState.addEventListener('change', () => save(false));
+    const leaving = AppState.addEventListener('change', () => save(hasFailed.current));
     return () => {
       clearInterval(beat);
       leaving.remove();
