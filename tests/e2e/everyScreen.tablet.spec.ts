@@ -15,7 +15,7 @@ async function expectSoundAt(page, name, sizes) {
     // Parts that measure themselves hear their new size from a timer.
     await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await expect
-      .configure({ soft: true })
+      .configure({ soft: true, timeout: 3000 })
       .poll(() => page.evaluate(layoutFaults), `${name} at ${width}×${height}`)
       .toEqual([]);
   }
