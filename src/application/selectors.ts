@@ -27,7 +27,7 @@ export const activeHabits = (state: JournalState): Habit[] =>
 export function habitsMetNow(state: JournalState): number {
   return activeHabits(state)
     .map((habit) => historyIn(state, habit))
-    .filter((history) => history.isMet(history.currentPeriod)).length;
+    .filter((history) => history.verdictOf(history.currentPeriod) === 'met').length;
 }
 
 export function useViewpoint(): Viewpoint {

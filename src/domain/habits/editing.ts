@@ -18,10 +18,12 @@ export function pastTargetsAfter(
   viewpoint: Viewpoint,
 ): Habit['pastTargets'] {
   if (edit.applyToPast || edit.period !== habit.period) return undefined;
-  const { firstPeriod, currentPeriod, isMet, rangeOf } = historyOf(habit, counts, viewpoint);
+  const { firstPeriod, currentPeriod, verdictOf, rangeOf } = historyOf(habit, counts, viewpoint);
   if (edit.target === habit.target || firstPeriod === currentPeriod) return habit.pastTargets;
 
-  const until = toIsoDate(rangeOf(isMet(currentPeriod) ? currentPeriod : currentPeriod - 1).last);
+  const until = toIsoDate(
+    rangeOf(verdictOf(currentPeriod) === 'met' ? currentPeriod : currentPeriod - 1).last,
+  );
   const earlier = habit.pastTargets ?? [];
   if (earlier.some((entry) => entry.until >= until)) return habit.pastTargets;
   return [...earlier, { until, target: habit.target }];

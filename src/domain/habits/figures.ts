@@ -18,7 +18,7 @@ export function standingOn(history: History, day: Day): Standing {
   return {
     progress: history.progressOf(index),
     target: history.targetOf(index),
-    isMet: history.isMet(index),
+    isMet: history.verdictOf(index) === 'met',
   };
 }
 
@@ -43,10 +43,12 @@ export interface CompletionRate {
 
 /** Over the periods that ended in the last 30 days; `null` when there is none to judge. */
 export function completionRate(history: History): CompletionRate | null {
-  const { scale, today, startDay, firstPeriod, currentPeriod, isMet } = history;
+  const { scale, today, startDay, firstPeriod, currentPeriod, verdictOf } = history;
+  const isMet = (index: number): boolean => verdictOf(index) === 'met';
   const earliest = Math.max(scale.indexOf(today - RATE_DAYS), firstPeriod);
   const judged = sequence(earliest, currentPeriod - 1).filter(
-    (index) => scale.firstDayOf(index) >= startDay || isMet(index),
+    (index) =>
+      isMet(index) || (verdictOf(index) === 'missed' && scale.firstDayOf(index) >= startDay),
   );
   if (judged.length === 0) return null;
   const met = judged.filter(isMet).length;

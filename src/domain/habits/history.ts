@@ -11,6 +11,9 @@ export interface Viewpoint {
   weekStart: WeekStart;
 }
 
+/** Only a missed period ends a run, and only a met one lengthens it. */
+export type Verdict = 'met' | 'open' | 'excused' | 'missed';
+
 /** A habit's logs grouped into numbered periods. Every habit figure is read from this. */
 export interface History extends Viewpoint {
   period: Period;
@@ -25,7 +28,7 @@ export interface History extends Viewpoint {
   rangeOf(index: number): DayRange;
   targetOf(index: number): number;
   progressOf(index: number): number;
-  isMet(index: number): boolean;
+  verdictOf(index: number): Verdict;
 }
 
 /** The last period judged by a target that holds through `until`. */
@@ -41,6 +44,7 @@ export function historyOf(
 ): History {
   const { period, target } = habit;
   const scale = scaleOf(period, weekStart);
+  const currentPeriod = scale.indexOf(today);
   const startDay = Math.min(toDay(habit.createdAt), firstLoggedDay(counts) ?? Infinity, today);
   const pastTargets = (habit.pastTargets ?? []).map((entry) => ({
     lastPeriod: lastPeriodThrough(toDay(entry.until), period, scale),
@@ -78,12 +82,15 @@ export function historyOf(
     counts,
     startDay,
     firstPeriod: scale.indexOf(startDay),
-    currentPeriod: scale.indexOf(today),
+    currentPeriod,
     lastPastTargetPeriod: pastTargets.at(-1)?.lastPeriod ?? -Infinity,
     rangeOf: (index) => rangeOf(scale, index),
     targetOf,
     progressOf: (index) =>
       period === 'daily' ? Math.min(loggedIn(index), targetOf(index)) : loggedIn(index),
-    isMet: (index) => loggedIn(index) >= targetOf(index),
+    verdictOf(index) {
+      if (loggedIn(index) >= targetOf(index)) return 'met';
+      return index >= currentPeriod ? 'open' : 'missed';
+    },
   };
 }

@@ -11,7 +11,7 @@ export type LogRefusal = 'future' | 'capped';
 
 export function logRefusal(history: History, day: Day): LogRefusal | undefined {
   if (day > history.today) return 'future';
-  return history.period === 'daily' && history.isMet(day) ? 'capped' : undefined;
+  return history.period === 'daily' && history.verdictOf(day) === 'met' ? 'capped' : undefined;
 }
 
 /** Someone still up after midnight may mean the day that just ended. */

@@ -10,7 +10,7 @@ export type Shade = 0 | 1 | 2 | 3;
 export function shadeOn(history: History, day: Day): Shade {
   const done = completionsOn(history, day);
   if (done === 0) return 0;
-  if (history.period !== 'daily' || history.isMet(day)) return 3;
+  if (history.period !== 'daily' || history.verdictOf(day) === 'met') return 3;
   return done * 2 < history.targetOf(day) ? 1 : 2;
 }
 
@@ -39,7 +39,7 @@ export function heatmapSeries(
     last,
     shades: sequence(first, last).map((day) => shadeOn(history, day)),
     metRanges: periods
-      .filter(history.isMet)
+      .filter((index) => history.verdictOf(index) === 'met')
       .map(history.rangeOf)
       .map((range) => ({ first: Math.max(range.first, first), last: Math.min(range.last, end) })),
   };

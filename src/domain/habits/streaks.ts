@@ -5,27 +5,33 @@ export interface Run extends DayRange {
   length: number;
 }
 
-/** An open period adds to the streak once it is met, and never breaks it. */
-export function currentStreak({ currentPeriod, isMet }: History): number {
-  let ended = 0;
-  while (isMet(currentPeriod - 1 - ended)) ended++;
-  return ended + Number(isMet(currentPeriod));
+/** The met periods since the last missed one. */
+export function currentStreak({ firstPeriod, currentPeriod, verdictOf }: History): number {
+  let length = 0;
+  for (let index = currentPeriod; index >= firstPeriod; index--) {
+    const verdict = verdictOf(index);
+    if (verdict === 'missed') break;
+    if (verdict === 'met') length++;
+  }
+  return length;
 }
 
 function eachRun(
-  { firstPeriod, currentPeriod, isMet }: History,
-  visit: (length: number, lastPeriod: number) => void,
+  { firstPeriod, currentPeriod, verdictOf }: History,
+  visit: (length: number, firstMet: number, lastMet: number) => void,
 ): void {
-  let length = 0;
+  let [length, firstMet, lastMet] = [0, 0, 0];
   for (let index = firstPeriod; index <= currentPeriod; index++) {
-    if (isMet(index)) {
-      length++;
-    } else if (length > 0) {
-      visit(length, index - 1);
+    const verdict = verdictOf(index);
+    if (verdict === 'met') {
+      if (length++ === 0) firstMet = index;
+      lastMet = index;
+    } else if (verdict === 'missed' && length > 0) {
+      visit(length, firstMet, lastMet);
       length = 0;
     }
   }
-  if (length > 0) visit(length, currentPeriod);
+  if (length > 0) visit(length, firstMet, lastMet);
 }
 
 export function bestStreak(history: History): number {
@@ -38,15 +44,15 @@ export function bestStreak(history: History): number {
 
 /** Longest first; of equal runs, the later one. */
 export function longestRuns(history: History, limit: number): Run[] {
-  const runs: { length: number; lastPeriod: number }[] = [];
-  eachRun(history, (length, lastPeriod) => runs.push({ length, lastPeriod }));
+  const runs: { length: number; firstMet: number; lastMet: number }[] = [];
+  eachRun(history, (length, firstMet, lastMet) => runs.push({ length, firstMet, lastMet }));
   return runs
-    .sort((a, b) => b.length - a.length || b.lastPeriod - a.lastPeriod)
+    .sort((a, b) => b.length - a.length || b.lastMet - a.lastMet)
     .slice(0, limit)
-    .map(({ length, lastPeriod }) => ({
+    .map(({ length, firstMet, lastMet }) => ({
       length,
-      first: history.rangeOf(lastPeriod - length + 1).first,
-      last: Math.min(history.rangeOf(lastPeriod).last, history.today),
+      first: history.rangeOf(firstMet).first,
+      last: Math.min(history.rangeOf(lastMet).last, history.today),
     }));
 }
 

@@ -69,7 +69,7 @@ describe('changing the target', () => {
         fc.pre(before.firstPeriod < before.currentPeriod);
         const after = historyFor({ ...habitCase, habit: edit(habitCase, { target }).edited });
         const ended = sequence(before.firstPeriod, before.currentPeriod - 1);
-        expect(ended.map(after.isMet)).toEqual(ended.map(before.isMet));
+        expect(ended.map(after.verdictOf)).toEqual(ended.map(before.verdictOf));
         expect(currentStreak(after)).toBeGreaterThanOrEqual(currentStreak(before));
       }),
       { numRuns: 1000 },

@@ -23,7 +23,10 @@ import { WeekCell } from './WeekCell';
 function progressInWeek(history: History, days: Day[]): string {
   const { period, today, scale, currentPeriod } = history;
   if (days.includes(today)) return progressText(period, standingOn(history, today));
-  if (period === 'daily') return t('overview.daysMet', { met: days.filter(history.isMet).length });
+  if (period === 'daily')
+    return t('overview.daysMet', {
+      met: days.filter((day) => history.verdictOf(day) === 'met').length,
+    });
   const midweek = days[3] ?? today;
   return progressText(
     period,
