@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { services } from '@/services';
 
 import { lookUp, simpleCommand } from './command';
-import { askToRemind, syncReminders } from './reminders';
+import { askToRemind } from './reminders';
 import { countsOf, findHabit, findValue, historyIn, viewpointOf } from './selectors';
 import { useJournal } from './store';
 import { catchUp, edited, now } from './time';
@@ -58,7 +58,6 @@ export async function saveHabit(
     await store([edited(habit)]);
   });
   if (!isStored) return undefined;
-  await syncReminders();
   return isRefused ? 'savedWithoutReminder' : 'saved';
 }
 
@@ -66,7 +65,6 @@ function setArchived(id: string, archived: boolean): Promise<boolean> {
   return simpleCommand(async () => {
     const habit = findHabit(useJournal.getState(), id);
     if (habit) await store([edited({ ...habit, archived })]);
-    await syncReminders();
   });
 }
 
@@ -96,6 +94,5 @@ export function deleteHabit(id: string): Promise<boolean> {
       habits: habits.filter((habit) => habit.id !== id),
       counts: new Map([...counts].filter(([habitId]) => habitId !== id)),
     }));
-    await syncReminders();
   });
 }

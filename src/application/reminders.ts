@@ -12,7 +12,7 @@ function reportFailure(): void {
   showToast({ message: t('reminders.failed'), isError: true });
 }
 
-/** Makes the device's reminders match the stored habits and settings. Every change to them ends here. */
+/** Makes the device's reminders match the stored habits and settings. */
 export function syncReminders({ rearm = false } = {}): Promise<void> {
   return inTurn(async () => {
     const { reminders } = services;
@@ -25,6 +25,16 @@ export function syncReminders({ rearm = false } = {}): Promise<void> {
     for (const habitId of cancel) await reminders.cancel(habitId);
     for (const reminder of schedule) await reminders.schedule(reminder);
   }).catch(reportFailure);
+}
+
+function syncOnChange(state: JournalState, before: JournalState): void {
+  if (!state.isLoaded || !before.isLoaded) return;
+  if (state.habits !== before.habits || state.settings !== before.settings) void syncReminders();
+}
+
+/** From here on reminders follow the store, so no command needs to think of them. */
+export function keepRemindersInStep(): void {
+  useJournal.subscribe(syncOnChange);
 }
 
 export async function askToRemind(): Promise<boolean> {

@@ -2,7 +2,7 @@ import { inUserOrder } from '@/domain/habits/order';
 import { services } from '@/services';
 import { StorageError } from '@/services/repository/errors';
 
-import { syncReminders } from './reminders';
+import { keepRemindersInStep, syncReminders } from './reminders';
 import { useJournal, type JournalState } from './store';
 import { catchUp } from './time';
 
@@ -46,6 +46,7 @@ export async function openJournal(): Promise<void> {
     useJournal.setState({ isLoaded: false, openError: error });
     return;
   }
+  keepRemindersInStep();
   void syncReminders({ rearm: true });
   // Whatever cannot be deleted now is tried again at the next launch.
   services.files.clearCache().catch(() => undefined);
