@@ -9,19 +9,14 @@ import { fallingStreaks, planMerge } from '@/domain/backup/merge';
 import { readBackup } from '@/domain/backup/read';
 import type { StreakChange } from '@/domain/habits/streaks';
 import { stretch, type OnProgress } from '@/domain/progress';
-import { DEFAULT_SETTINGS, emptyLists, sizesOf, type ListSizes } from '@/domain/records/journal';
+import { sizesOf, type ListSizes } from '@/domain/records/journal';
 import { services } from '@/services';
 import { SharingError, type Anchor } from '@/services/files/types';
 
-import { simpleCommand } from './command';
-import { endDrafts } from './dreams';
-import { refresh } from './queryClient';
-import { askAndSyncReminders } from './reminders';
+import { rewriteJournal } from './rewrite';
 import { viewpointOf } from './selectors';
-import { openJournal, readStored } from './startup';
 import { useJournal } from './store';
 import { now } from './time';
-import { dismissAllToasts } from './toasts';
 
 export async function exportJournal(
   anchor: Anchor,
@@ -81,26 +76,6 @@ export async function previewImport(
   }
 }
 
-/** Runs a write that may touch any record, then brings screens and reminders up to date. */
-async function rewriteJournal(
-  write: () => Promise<void>,
-  { startsAfresh }: { startsAfresh: boolean },
-): Promise<boolean> {
-  const isStored = await simpleCommand(async () => {
-    await write();
-    dismissAllToasts();
-    // The write has happened, so a failed read must not leave the old journal on screen.
-    await readStored().then(useJournal.setState, openJournal);
-    await refresh();
-    if (startsAfresh) {
-      endDrafts();
-      useJournal.setState(({ generation }) => ({ generation: generation + 1 }));
-    }
-  });
-  if (isStored) await askAndSyncReminders();
-  return isStored;
-}
-
 export function replaceJournal({ journal }: Backup, onProgress: OnProgress): Promise<boolean> {
   return rewriteJournal(() => services.repository.replaceAll(journal, onProgress), {
     startsAfresh: true,
@@ -112,17 +87,4 @@ export function mergeJournal({ journal }: Backup, onProgress: OnProgress): Promi
     () => services.repository.mergeById(journal, services.clock.zone, onProgress),
     { startsAfresh: false },
   );
-}
-
-/** `leftovers` means that the records are gone but a copy may remain, so erasing should be repeated. */
-export async function eraseJournal(): Promise<'erased' | 'leftovers' | undefined> {
-  const blank = { ...emptyLists(), settings: { ...DEFAULT_SETTINGS, onboarded: true } };
-  if (!(await rewriteJournal(() => services.repository.replaceAll(blank), { startsAfresh: true })))
-    return undefined;
-  const sweeps = await Promise.allSettled([
-    services.repository.compact(),
-    services.files.clearCache(),
-    services.reminders.dismissShown(),
-  ]);
-  return sweeps.every(({ status }) => status === 'fulfilled') ? 'erased' : 'leftovers';
 }

@@ -2,10 +2,25 @@ import { createInstance } from 'i18next';
 
 import { common } from './en/common';
 import { data } from './en/data';
+import { dates } from './en/dates';
+import { forms } from './en/forms';
 import { habits } from './en/habits';
 import { journal } from './en/journal';
+import { problems } from './en/problems';
+import { review } from './en/review';
+import { today } from './en/today';
 
-const translation = { ...common, ...habits, ...journal, ...data };
+const translation = {
+  ...common,
+  ...data,
+  ...dates,
+  ...forms,
+  ...habits,
+  ...journal,
+  ...problems,
+  ...review,
+  ...today,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

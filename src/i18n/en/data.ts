@@ -1,4 +1,31 @@
 export const data = {
+  intro: {
+    skip: 'Skip',
+    next: 'Next',
+    start: 'Get started',
+    page: 'Card {{page}} of {{pages}}',
+    habits: {
+      title: 'One tap a day',
+      body: 'Tick off daily, weekly and monthly habits, and watch your streaks grow.',
+    },
+    journal: {
+      title: 'Notice your patterns',
+      body: 'Write down dreams, log your mood, and see how your days match what matters to you.',
+    },
+    privacy: {
+      title: 'Yours alone',
+      body: 'There is no account and no server. Your journal stays on this device until you export it.',
+    },
+  },
+  failure: {
+    crashTitle: 'Something went wrong',
+    crashBody: 'Everything you saved is still on this device.',
+    openTitle: "Couldn't open your journal",
+    openBody: 'Nothing has been changed or deleted.',
+    openElsewhere: 'It is open in another tab. Close that tab, then try again.',
+    newerRelease:
+      'It was saved by a newer version of this app, and has been left untouched. Update the app to open it.',
+  },
   settings: {
     title: 'Settings',
     preferences: 'Preferences',
@@ -52,23 +79,6 @@ export const data = {
     done: {
       replace: 'Import finished. Your journal now matches the file.',
       merge: 'Import finished. The file is merged into your journal.',
-    },
-    refused: '{{reason}} Nothing was changed.',
-    faults: {
-      tooLarge: 'This file is over {{limit}} MB, the most that can be imported.',
-      empty: 'This file is empty.',
-      notUtf8: 'This file is not UTF-8 text. If you edited it, save it again as UTF-8.',
-      tooDeep: 'This file is nested too deeply to be a backup.',
-      notBackup: 'This file has no version field, so it is not a backup from this app.',
-      notJson: 'This file is not valid JSON, and may be cut short ({{detail}}).',
-      unreadable: 'This file could not be read ({{detail}}).',
-      newerVersion:
-        'This file is version {{version}}, from a newer release. Update the app to import it.',
-      field: 'Problem in “{{field}}”: {{problem}}',
-      record: 'Problem in {{record}}: {{problem}}',
-      recordPlace: '{{list}}, record {{place}}',
-      recordId: 'id “{{id}}”',
-      recordField: 'field “{{field}}”',
     },
   },
   erasing: {

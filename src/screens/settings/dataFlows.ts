@@ -1,12 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 
-import {
-  eraseJournal,
-  exportJournal,
-  mergeJournal,
-  previewImport,
-  replaceJournal,
-} from '@/application/backup';
+import { exportJournal, mergeJournal, previewImport, replaceJournal } from '@/application/backup';
+import { eraseJournal } from '@/application/erase';
 import { t } from '@/i18n';
 
 import { confirmErase } from './components/EraseSheet';

@@ -8,17 +8,17 @@ const ID_CHARACTERS_SHOWN = 60;
 
 function reason(fault: BackupFault): string {
   if (fault.kind === 'field')
-    return t('importing.faults.field', { field: fault.field, problem: problemText(fault.problem) });
+    return t('refusals.faults.field', { field: fault.field, problem: problemText(fault.problem) });
   if (fault.kind === 'record') {
     const { list, place, id, field, problem } = fault;
     const record = spoken(
-      t('importing.faults.recordPlace', { list, place }),
-      id && t('importing.faults.recordId', { id: id.slice(0, ID_CHARACTERS_SHOWN) }),
-      field && t('importing.faults.recordField', { field }),
+      t('refusals.faults.recordPlace', { list, place }),
+      id && t('refusals.faults.recordId', { id: id.slice(0, ID_CHARACTERS_SHOWN) }),
+      field && t('refusals.faults.recordField', { field }),
     );
-    return t('importing.faults.record', { record, problem: problemText(problem) });
+    return t('refusals.faults.record', { record, problem: problemText(problem) });
   }
-  return t(`importing.faults.${fault.kind}`, {
+  return t(`refusals.faults.${fault.kind}`, {
     limit: MAX_BACKUP_MEGABYTES,
     detail: '',
     version: 0,
@@ -27,4 +27,4 @@ function reason(fault: BackupFault): string {
 }
 
 export const faultText = (fault: BackupFault): string =>
-  t('importing.refused', { reason: reason(fault) });
+  t('refusals.refused', { reason: reason(fault) });

@@ -12,8 +12,8 @@ function Crash({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const cause = error instanceof Error ? error.message : undefined;
   return (
     <FailureScreen
-      title={t('errors.crashTitle')}
-      body={t('errors.crashBody')}
+      title={t('failure.crashTitle')}
+      body={t('failure.crashBody')}
       cause={cause}
       onRetry={resetErrorBoundary}
     />

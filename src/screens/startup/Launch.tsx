@@ -19,8 +19,8 @@ function CannotOpen({ error: { failure, message } }: { error: StorageError }): R
   const isExplained = failure === 'openElsewhere' || failure === 'newerRelease';
   return (
     <FailureScreen
-      title={t('errors.openTitle')}
-      body={t(isExplained ? `errors.${failure}` : 'errors.openBody')}
+      title={t('failure.openTitle')}
+      body={t(isExplained ? `failure.${failure}` : 'failure.openBody')}
       cause={isExplained ? undefined : message}
       onRetry={openJournal}
     />

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { eraseJournal, replaceJournal } from '@/application/backup';
+import { replaceJournal } from '@/application/backup';
+import { eraseJournal } from '@/application/erase';
 import {
   archiveHabit,
   checkHabit,

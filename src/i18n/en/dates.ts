@@ -1,0 +1,37 @@
+export const dates = {
+  dates: {
+    months: {
+      long: [
+        'January',
+        'February',
+        'March',
+        'April',
+        'May',
+        'June',
+        'July',
+        'August',
+        'September',
+        'October',
+        'November',
+        'December',
+      ],
+      short: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+    },
+    weekdays: {
+      long: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+      short: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    },
+    dayMonth: '{{day}} {{month}}',
+    dayMonthYear: '{{day}} {{month}} {{year}}',
+    monthYear: '{{month}} {{year}}',
+    withWeekday: '{{weekday}} {{date}}',
+    todayHeading: 'Today, {{date}}',
+    yesterdayHeading: 'Yesterday, {{date}}',
+    today: 'today',
+    yesterday: 'yesterday',
+    tomorrow: 'tomorrow',
+    span: '{{from}} – {{to}}',
+    date: 'Date',
+    time: 'Time',
+  },
+} as const;

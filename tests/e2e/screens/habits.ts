@@ -1,0 +1,15 @@
+import { field } from '../app';
+import { press } from './steps';
+
+export const habits = {
+  'day log': ['/today', (page) => page.getByTestId('habit-chip-extreme').click()],
+  habits: ['/habits'],
+  reorder: ['/habits', press('Reorder habits')],
+  'habit menu': ['/habits/extreme', press('More actions')],
+  'habit editor': ['/habits/habit-1/edit', (page) => field(page, 'Target per day').fill('9')],
+  question: [
+    '/habits/habit-1/edit',
+    (page) => page.getByRole('radio', { name: 'Weekly' }).click(),
+    press('Save'),
+  ],
+};
