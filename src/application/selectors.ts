@@ -1,6 +1,6 @@
 import { NO_COUNTS, type DayCounts } from '@/domain/habits/dayCounts';
 import { historyOf, type History, type Viewpoint } from '@/domain/habits/history';
-import type { Habit, Value } from '@/domain/records/types';
+import type { Habit, HabitRest, Value } from '@/domain/records/types';
 
 import { useJournal, type JournalState } from './store';
 
@@ -13,13 +13,18 @@ export const findValue = (state: JournalState, id: string | undefined): Value | 
 export const countsOf = (state: JournalState, habitId: string): DayCounts =>
   state.counts.get(habitId) ?? NO_COUNTS;
 
+const NO_RESTS: readonly HabitRest[] = [];
+
+export const restsOf = (state: JournalState, habitId: string): readonly HabitRest[] =>
+  state.rests.get(habitId) ?? NO_RESTS;
+
 export const viewpointOf = ({ today, settings }: JournalState): Viewpoint => ({
   today,
   weekStart: settings.weekStart,
 });
 
 export const historyIn = (state: JournalState, habit: Habit): History =>
-  historyOf(habit, countsOf(state, habit.id), viewpointOf(state));
+  historyOf(habit, countsOf(state, habit.id), restsOf(state, habit.id), viewpointOf(state));
 
 export const activeHabits = (state: JournalState): Habit[] =>
   state.habits.filter((habit) => !habit.archived);
@@ -39,5 +44,6 @@ export function useViewpoint(): Viewpoint {
 /** Re-renders for this habit's logs alone, so a tap leaves the other habits untouched. */
 export function useHistory(habit: Habit): History {
   const counts = useJournal((state) => countsOf(state, habit.id));
-  return historyOf(habit, counts, useViewpoint());
+  const rests = useJournal((state) => restsOf(state, habit.id));
+  return historyOf(habit, counts, rests, useViewpoint());
 }

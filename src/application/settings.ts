@@ -1,5 +1,4 @@
 import type { WeekStart } from '@/domain/calendar';
-import { historyOf } from '@/domain/habits/history';
 import { streakChanges, type StreakChange } from '@/domain/habits/streaks';
 import type { Settings } from '@/domain/records/types';
 import { services } from '@/services';
@@ -7,7 +6,7 @@ import { SETTINGS_ID } from '@/services/repository/types';
 
 import { simpleCommand } from './command';
 import { askAndSyncReminders } from './reminders';
-import { countsOf, historyIn } from './selectors';
+import { historyIn } from './selectors';
 import { useJournal } from './store';
 
 export function changeSettings(change: Partial<Settings>): Promise<boolean> {
@@ -34,7 +33,7 @@ export function previewWeekStart(weekStart: WeekStart): StreakChange[] {
     streakChanges(
       habit.name,
       historyIn(state, habit),
-      historyOf(habit, countsOf(state, habit.id), { today: state.today, weekStart }),
+      historyIn({ ...state, settings: { ...state.settings, weekStart } }, habit),
     ),
   );
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collections';
 import { inUserOrder } from '@/domain/habits/order';
 import { services } from '@/services';
 import { StorageError } from '@/services/repository/errors';
@@ -6,7 +7,7 @@ import { keepRemindersInStep, syncReminders } from './reminders';
 import { useJournal, type JournalState } from './store';
 import { catchUp } from './time';
 
-type Stored = Pick<JournalState, 'settings' | 'habits' | 'counts' | 'values'>;
+type Stored = Pick<JournalState, 'settings' | 'habits' | 'counts' | 'rests' | 'values'>;
 
 export async function readStored(): Promise<Stored> {
   const { repository } = services;
@@ -14,6 +15,7 @@ export async function readStored(): Promise<Stored> {
     settings: await repository.settings(),
     habits: inUserOrder(await repository.list('habits')),
     counts: await repository.dayCounts(),
+    rests: groupBy(await repository.list('habitRests'), ({ habitId }) => habitId),
     values: await repository.list('values'),
   };
 }

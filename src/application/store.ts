@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Day } from '@/domain/calendar';
 import type { CountsByHabit } from '@/domain/habits/dayCounts';
 import { DEFAULT_SETTINGS } from '@/domain/records/journal';
-import type { Habit, Settings, Value } from '@/domain/records/types';
+import type { Habit, HabitRest, Settings, Value } from '@/domain/records/types';
 import type { ReminderPermission } from '@/services/reminders/types';
 import type { StorageError } from '@/services/repository/errors';
 
@@ -21,6 +21,8 @@ export interface JournalState {
   /** In the user's order. */
   habits: Habit[];
   counts: CountsByHabit;
+  /** By habit. */
+  rests: ReadonlyMap<string, readonly HabitRest[]>;
   values: Value[];
   reminderPermission: ReminderPermission | undefined;
   /** Goes up on Replace and Erase, when open forms no longer belong to the journal. */
@@ -36,6 +38,7 @@ export const useJournal = create<JournalState>(() => ({
   settings: DEFAULT_SETTINGS,
   habits: [],
   counts: new Map(),
+  rests: new Map(),
   values: [],
   reminderPermission: undefined,
   generation: 0,

@@ -16,7 +16,7 @@ export function countsFor(countsByDate) {
 }
 
 export const historyFor = ({ habit, countsByDate, today, weekStart = 'mon' }) =>
-  historyOf(habit, countsFor(countsByDate), { today: toDay(today), weekStart });
+  historyOf(habit, countsFor(countsByDate), [], { today: toDay(today), weekStart });
 
 const between = (min, max) => fc.integer({ min, max });
 

@@ -30,6 +30,21 @@ export const aLog = (habit, date, fields = {}) => ({
 export const dailyLogs = (habit, first, days) =>
   Array.from({ length: days }, (_, step) => aLog(habit, addDays(first, step)));
 
+export const aRest = (habit, from, until) => ({
+  id: nextId('rest'),
+  habitId: habit.id,
+  from,
+  until,
+});
+
+export const aNote = (habit, date, text) => ({
+  id: nextId('note'),
+  habitId: habit.id,
+  date,
+  text,
+  updatedAt: STAMP,
+});
+
 export const aDream = (fields = {}) => ({
   id: nextId('dream'),
   date: '2026-06-10',
@@ -104,6 +119,8 @@ export const aJournal = ({ settings = {}, ...lists } = {}) => ({
   tasks: [],
   habits: [],
   habitLogs: [],
+  habitRests: [],
+  habitNotes: [],
   dreams: [],
   dreamElements: [],
   dreamEmotions: [],
@@ -112,7 +129,7 @@ export const aJournal = ({ settings = {}, ...lists } = {}) => ({
 });
 
 export const aBackup = (contents = {}) => ({
-  version: 1,
+  version: 2,
   exportedAt: STAMP,
   ...aJournal(contents),
 });

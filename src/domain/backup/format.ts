@@ -2,7 +2,7 @@ import type { IsoDateTime } from '../datetime';
 import type { Journal } from '../records/journal';
 import type { Problem } from '../records/problems';
 
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_MEGABYTES = 128;
 export const MAX_NESTING = 32;
 

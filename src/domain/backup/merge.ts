@@ -103,8 +103,13 @@ export function fallingStreaks(
     .flatMap((habit) =>
       streakChanges(
         habit.name,
-        historyOf(habit, countsBefore.get(habit.id) ?? NO_COUNTS, viewpoint),
-        historyOf(edited.get(habit.id) ?? habit, countsAfter.get(habit.id) ?? NO_COUNTS, viewpoint),
+        historyOf(habit, countsBefore.get(habit.id) ?? NO_COUNTS, [], viewpoint),
+        historyOf(
+          edited.get(habit.id) ?? habit,
+          countsAfter.get(habit.id) ?? NO_COUNTS,
+          [],
+          viewpoint,
+        ),
       ),
     )
     .filter(({ before, after }) => after.length < before.length);

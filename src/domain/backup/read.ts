@@ -25,6 +25,8 @@ const RECORD_SCHEMAS: { [Name in ListName]: z.ZodMiniType<RecordOf[Name]> } = {
   tasks: schemas.taskSchema,
   habits: schemas.habitSchema,
   habitLogs: schemas.habitLogSchema,
+  habitRests: schemas.habitRestSchema,
+  habitNotes: schemas.habitNoteSchema,
   dreams: schemas.dreamSchema,
   dreamElements: schemas.dreamElementSchema,
   dreamEmotions: schemas.dreamEmotionSchema,
@@ -50,7 +52,7 @@ function readOutline(json: unknown): z.output<typeof outlineSchema> {
   if (typeof json.version === 'number' && json.version > BACKUP_VERSION) {
     throw new BackupError({ kind: 'newerVersion', version: json.version });
   }
-  const outline = check(outlineSchema, json);
+  const outline = check(outlineSchema, { habitRests: [], habitNotes: [], ...json });
   if (!outline.valid) throw new BackupError({ kind: 'field', ...firstOf(outline.problems) });
   return outline.valid;
 }

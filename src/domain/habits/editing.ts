@@ -18,7 +18,12 @@ export function pastTargetsAfter(
   viewpoint: Viewpoint,
 ): Habit['pastTargets'] {
   if (edit.applyToPast || edit.period !== habit.period) return undefined;
-  const { firstPeriod, currentPeriod, verdictOf, rangeOf } = historyOf(habit, counts, viewpoint);
+  const { firstPeriod, currentPeriod, verdictOf, rangeOf } = historyOf(
+    habit,
+    counts,
+    [],
+    viewpoint,
+  );
   if (edit.target === habit.target || firstPeriod === currentPeriod) return habit.pastTargets;
 
   const until = toIsoDate(
@@ -31,6 +36,6 @@ export function pastTargetsAfter(
 
 /** The first day of the first period, from now on, that the habit's own target judges. */
 export function targetStartsOn(habit: HabitGoal, counts: DayCounts, viewpoint: Viewpoint): Day {
-  const { currentPeriod, lastPastTargetPeriod, rangeOf } = historyOf(habit, counts, viewpoint);
+  const { currentPeriod, lastPastTargetPeriod, rangeOf } = historyOf(habit, counts, [], viewpoint);
   return rangeOf(Math.max(currentPeriod, lastPastTargetPeriod + 1)).first;
 }

@@ -1,9 +1,11 @@
-import { toDay, type Day, type DayRange, type WeekStart } from '../calendar';
+import { sequence, toDay, weekdayOf, type Day, type DayRange, type WeekStart } from '../calendar';
 import { rangeOf, scaleOf, type Period, type PeriodScale } from '../periods';
 import { firstLoggedDay, type DayCounts } from './dayCounts';
-import type { Habit } from '../records/types';
+import type { Habit, HabitRest } from '../records/types';
+import { WEEKDAYS } from '../records/vocabulary';
 
-export type HabitGoal = Pick<Habit, 'period' | 'target' | 'pastTargets' | 'createdAt'>;
+export type HabitGoal = Pick<Habit, 'period' | 'target' | 'weekdays' | 'pastTargets' | 'createdAt'>;
+export type Rests = readonly Pick<HabitRest, 'from' | 'until'>[];
 
 /** The two things outside a habit that its figures depend on. */
 export interface Viewpoint {
@@ -28,6 +30,9 @@ export interface History extends Viewpoint {
   rangeOf(index: number): DayRange;
   targetOf(index: number): number;
   progressOf(index: number): number;
+  isResting(day: Day): boolean;
+  /** In a rest, or not one of the habit's weekdays. */
+  isOff(day: Day): boolean;
   verdictOf(index: number): Verdict;
 }
 
@@ -40,6 +45,7 @@ function lastPeriodThrough(until: Day, period: Period, scale: PeriodScale): numb
 export function historyOf(
   habit: HabitGoal,
   counts: DayCounts,
+  rests: Rests,
   { today, weekStart }: Viewpoint,
 ): History {
   const { period, target } = habit;
@@ -49,6 +55,7 @@ export function historyOf(
   const pastTargets = (habit.pastTargets ?? []).map((entry) => ({
     lastPeriod: lastPeriodThrough(toDay(entry.until), period, scale),
     target: entry.target,
+    weekdays: entry.weekdays,
   }));
 
   const targetOf = (index: number): number => {
@@ -74,6 +81,27 @@ export function historyOf(
   };
   const loggedIn = period === 'daily' ? loggedOnDay : loggedInSpan;
 
+  const restRanges = rests.map(({ from, until }) => ({
+    first: toDay(from),
+    last: until ? toDay(until) : Infinity,
+  }));
+  const isResting = (day: Day): boolean =>
+    restRanges.some(({ first, last }) => first <= day && day <= last);
+  const isOff = (day: Day): boolean => {
+    const { weekdays } = pastTargets.find(({ lastPeriod }) => day <= lastPeriod) ?? habit;
+    const isOffWeekday =
+      period === 'daily' && weekdays?.every((name) => name !== WEEKDAYS[weekdayOf(day)]);
+    return isOffWeekday || isResting(day);
+  };
+  const isExcused = (index: number): boolean => {
+    const days = sequence(scale.firstDayOf(index), scale.firstDayOf(index + 1) - 1);
+    const daysOn = days.filter((day) => !isOff(day)).length;
+    return (
+      daysOn < days.length &&
+      loggedIn(index) >= Math.floor((targetOf(index) * daysOn) / days.length)
+    );
+  };
+
   return {
     today,
     weekStart,
@@ -88,9 +116,12 @@ export function historyOf(
     targetOf,
     progressOf: (index) =>
       period === 'daily' ? Math.min(loggedIn(index), targetOf(index)) : loggedIn(index),
+    isResting,
+    isOff,
     verdictOf(index) {
       if (loggedIn(index) >= targetOf(index)) return 'met';
-      return index >= currentPeriod ? 'open' : 'missed';
+      if (index >= currentPeriod) return 'open';
+      return isExcused(index) ? 'excused' : 'missed';
     },
   };
 }

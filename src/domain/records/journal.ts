@@ -5,6 +5,8 @@ import type {
   DreamEmotion,
   Habit,
   HabitLog,
+  HabitNote,
+  HabitRest,
   MoodEntry,
   Settings,
   Task,
@@ -17,6 +19,8 @@ export interface RecordOf {
   tasks: Task;
   habits: Habit;
   habitLogs: HabitLog;
+  habitRests: HabitRest;
+  habitNotes: HabitNote;
   dreams: Dream;
   dreamElements: DreamElement;
   dreamEmotions: DreamEmotion;
@@ -35,6 +39,8 @@ export const LIST_NAMES: readonly ListName[] = [
   'tasks',
   'habits',
   'habitLogs',
+  'habitRests',
+  'habitNotes',
   'dreams',
   'dreamElements',
   'dreamEmotions',
@@ -53,6 +59,8 @@ export const REFERENCES: readonly Reference[] = [
   { list: 'tasks', field: 'valueId', parent: 'values', whenParentGoes: 'delete' },
   { list: 'habits', field: 'valueId', parent: 'values', whenParentGoes: 'unlink' },
   { list: 'habitLogs', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
+  { list: 'habitRests', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
+  { list: 'habitNotes', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
   { list: 'dreamElements', field: 'dreamId', parent: 'dreams', whenParentGoes: 'delete' },
   { list: 'dreamEmotions', field: 'dreamId', parent: 'dreams', whenParentGoes: 'delete' },
 ];

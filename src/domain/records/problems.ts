@@ -8,6 +8,8 @@ export type RuleName =
   | 'color'
   | 'titleOrText'
   | 'dateOrder'
+  | 'noWeekday'
+  | 'endsBeforeStart'
   | 'future'
   | 'repeatedId'
   | 'missingRecord';

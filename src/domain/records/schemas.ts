@@ -24,6 +24,7 @@ import {
   TASK_STATUSES,
   THEME_CHOICES,
   WEEK_STARTS,
+  WEEKDAYS,
 } from './vocabulary';
 
 const MAX_LOG_COUNT = 1_000_000;
@@ -74,8 +75,12 @@ export const dreamEmotionSchema = z.object({
   intensity: wholeNumber(1, 5),
 });
 
+const weekdays = optional(
+  z.array(z.enum(WEEKDAYS)).check(rule('noWeekday', (days: string[]) => days.length > 0)),
+);
+
 const pastTargets = z
-  .array(z.object({ until: date, target }))
+  .array(z.object({ until: date, target, weekdays }))
   .check(
     rule('dateOrder', (entries: { until: string }[]) =>
       entries.every((entry, place) => entry.until >= (entries[place - 1]?.until ?? '')),
@@ -96,6 +101,9 @@ export const habitSchema = z.object({
   updatedAt,
   position: optional(z.int()),
   pastTargets: optional(pastTargets),
+  unit: optional(textUpTo(12)),
+  weekdays,
+  quietWhenDone: optional(z.boolean()),
 });
 
 export const habitLogSchema = z.object({
@@ -105,6 +113,18 @@ export const habitLogSchema = z.object({
   count: wholeNumber(1, MAX_LOG_COUNT),
   createdAt: dateTime,
 });
+
+export const habitRestSchema = z
+  .object({ id, habitId: id, from: date, until: optional(date), updatedAt })
+  .check(
+    rule(
+      'endsBeforeStart',
+      ({ from, until = from }: { from: string; until?: string }) => until >= from,
+      'until',
+    ),
+  );
+
+export const habitNoteSchema = z.object({ id, habitId: id, date, text: nameUpTo(1000), updatedAt });
 
 export const moodEntrySchema = z.object({
   id,

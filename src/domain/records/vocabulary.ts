@@ -28,6 +28,9 @@ export const LIFE_DOMAINS = [
 export const TASK_STATUSES = ['open', 'done', 'dropped'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
+/** In the order of `weekdayOf`. */
+export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
 export const WEEK_STARTS = ['mon', 'sun'] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 

@@ -7,6 +7,8 @@ export const problems = {
     color: 'Must be a hex colour such as #3F7A3A.',
     titleOrText: 'A dream needs a title or some text.',
     dateOrder: 'Must be in date order.',
+    noWeekday: 'Choose at least one day.',
+    endsBeforeStart: 'This cannot be before the first day.',
     future: 'This cannot be in the future.',
     repeatedId: 'Another record in this list has the same id.',
     missingRecord: 'Refers to a record that is not in the file.',

@@ -24,7 +24,12 @@ const CHILDREN_FIRST = [...PARENTS_FIRST].reverse();
 
 async function readSettings(tables: Tables): Promise<Settings> {
   const [row] = await tables.select('settings', {});
-  const { weekStart, remindersEnabled, theme, onboarded } = row ?? DEFAULT_SETTINGS;
+  if (!row) return DEFAULT_SETTINGS;
+  const { id, ...settings } = row;
+  return settings;
+}
+
+function withoutMarks({ weekStart, remindersEnabled, theme, onboarded }: Settings): Settings {
   return { weekStart, remindersEnabled, theme, onboarded };
 }
 
@@ -105,7 +110,7 @@ export function createRepository(database: Database): Repository {
 
     exportAll: (onProgress) =>
       read(async (tables) => ({
-        settings: await readSettings(tables),
+        settings: withoutMarks(await readSettings(tables)),
         ...(await readLists(tables, onProgress)),
       })),
 

@@ -127,8 +127,37 @@ CREATE TABLE moodEntries (
 CREATE INDEX moodEntriesByTime ON moodEntries (timestamp);
 `;
 
+const VERSION_2 = `
+ALTER TABLE settings ADD COLUMN missDismissedOn TEXT;
+ALTER TABLE settings ADD COLUMN lastExportAt TEXT;
+ALTER TABLE settings ADD COLUMN unexportedSince TEXT;
+ALTER TABLE settings ADD COLUMN exportPutOffOn TEXT;
+
+ALTER TABLE habits ADD COLUMN unit TEXT CHECK (length(unit) <= 12);
+ALTER TABLE habits ADD COLUMN weekdays TEXT CHECK (json_array_length(weekdays) > 0);
+ALTER TABLE habits ADD COLUMN quietWhenDone INTEGER CHECK (quietWhenDone IN (0, 1));
+
+CREATE TABLE habitRests (
+  id TEXT PRIMARY KEY,
+  habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
+  "from" TEXT NOT NULL CHECK (length("from") = 10),
+  until TEXT CHECK (length(until) = 10 AND until >= "from"),
+  updatedAt TEXT
+) STRICT;
+CREATE INDEX habitRestsByHabit ON habitRests (habitId);
+
+CREATE TABLE habitNotes (
+  id TEXT PRIMARY KEY,
+  habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
+  date TEXT NOT NULL CHECK (length(date) = 10),
+  text TEXT NOT NULL CHECK (text <> '' AND length(text) <= 1000),
+  updatedAt TEXT
+) STRICT;
+CREATE INDEX habitNotesByDay ON habitNotes (habitId, date);
+`;
+
 /** Entry `n` takes a database from version `n` to `n + 1`. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [VERSION_1];
+export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];
 
 export async function migrate(
   connection: Connection,
