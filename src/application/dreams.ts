@@ -50,7 +50,7 @@ export function keepDraft(
   });
 }
 
-function endingDraft(draftId: string, write: () => Promise<void>): Promise<boolean> {
+function endingDraft(draftId: string, write: () => Promise<unknown>): Promise<boolean> {
   return simpleCommand(async () => {
     await write();
     endDrafts(draftId);

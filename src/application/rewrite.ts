@@ -1,8 +1,7 @@
 import { simpleCommand } from './command';
 import { endDrafts } from './dreams';
-import { refresh } from './queryClient';
+import { reloadJournal } from './reload';
 import { askAndSyncReminders } from './reminders';
-import { openJournal, readStored } from './startup';
 import { useJournal } from './store';
 import { dismissAllToasts } from './toasts';
 
@@ -14,9 +13,7 @@ export async function rewriteJournal(
   const isStored = await simpleCommand(async () => {
     await write();
     dismissAllToasts();
-    // The write has happened, so a failed read must not leave the old journal on screen.
-    await readStored().then(useJournal.setState, openJournal);
-    await refresh();
+    await reloadJournal();
     if (startsAfresh) {
       endDrafts();
       useJournal.setState(({ generation }) => ({ generation: generation + 1 }));

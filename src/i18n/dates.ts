@@ -1,4 +1,5 @@
 import { partsOfDay, weekdayOf, type Day, type DayRange } from '@/domain/calendar';
+import type { ClockTime } from '@/domain/datetime';
 
 import { t } from '.';
 
@@ -13,6 +14,8 @@ export const weekdayName = (weekday: number, length: Length): string =>
   nameIn('weekdays', length, weekday);
 export const monthName = (day: Day, length: Length): string =>
   nameIn('months', length, partsOfDay(day).month);
+
+export const clockTime = (time: ClockTime): string => time;
 
 const yearOf = (day: Day): number => partsOfDay(day).year;
 

@@ -5,6 +5,7 @@ import { DEFAULT_SETTINGS, LIST_NAMES, type Lists } from '@/domain/records/journ
 import type { Settings } from '@/domain/records/types';
 
 import { failAs, StorageError } from './errors';
+import { rowsToRestore, withDependants } from './removal';
 import {
   SETTINGS_ID,
   type Database,
@@ -100,13 +101,14 @@ export function createRepository(database: Database): Repository {
     dayCounts: () => read((tables) => tables.dayCounts()),
     save: (rows, removals = {}) => write((tables) => applyChange(tables, rows, removals)),
     remove: (table, id) =>
-      write((tables) =>
-        applyChange(
-          tables,
-          {},
-          { ...(table === 'dreams' && { dreamDrafts: { id } }), [table]: { id } },
-        ),
-      ),
+      write(async (tables) => {
+        const removed = await withDependants(tables, table, id);
+        const draft = table === 'dreams' && { dreamDrafts: { id } };
+        await applyChange(tables, {}, { ...draft, [table]: { id } });
+        return removed;
+      }),
+    restore: (removed) =>
+      write(async (tables) => applyChange(tables, await rowsToRestore(tables, removed), {})),
 
     exportAll: (onProgress) =>
       read(async (tables) => ({

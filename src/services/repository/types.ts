@@ -27,6 +27,13 @@ export interface Selection<Table extends TableName> {
 export type Rows = { [Table in TableName]?: RowOf[Table][] };
 export type Removals = { [Table in TableName]?: Where<Table> };
 
+/** A record that was removed, with the rows that went or changed with it. */
+export interface Removed {
+  table: TableName;
+  id: string;
+  rows: Rows;
+}
+
 /** Each call is one transaction, and rejects only with a `StorageError`. */
 export interface Repository {
   list<Table extends TableName>(
@@ -39,7 +46,8 @@ export interface Repository {
   /** Removes, then adds or updates by id. */
   save(rows: Rows, removals?: Removals): Promise<void>;
   /** Takes dependent records along. Refuses a value that has open tasks. */
-  remove(table: TableName, id: string): Promise<void>;
+  remove(table: TableName, id: string): Promise<Removed>;
+  restore(removed: Removed): Promise<void>;
   exportAll(onProgress?: OnProgress): Promise<Journal>;
   replaceAll(journal: Journal, onProgress?: OnProgress): Promise<void>;
   mergeById(lists: Lists, zone: Zone, onProgress?: OnProgress): Promise<void>;
