@@ -1,18 +1,31 @@
 import { pickDocument } from './pickDocument';
-import type { Files } from './types';
+import { wholeFiles, type Files } from './types';
 
 let lastExportUrl = '';
 
 export const deviceFiles: Files = {
-  async share(name, text) {
+  ...wholeFiles,
+  offersFolder: false,
+
+  async send({ name, mimeType, write }) {
     URL.revokeObjectURL(lastExportUrl);
-    lastExportUrl = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    // The browser keeps a blob's bytes outside the JS heap.
+    const parts: Blob[] = [];
+    await write((text) => void parts.push(new Blob([text])));
+    lastExportUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     Object.assign(document.createElement('a'), { href: lastExportUrl, download: name }).click();
+    return true;
   },
 
-  async pick() {
+  async pickFile() {
     const file = (await pickDocument())?.file;
-    return file && { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
+    if (!file) return undefined;
+    return {
+      name: file.name,
+      size: file.size,
+      read: async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    };
   },
 
   clearCache: async () => URL.revokeObjectURL(lastExportUrl),

@@ -1,25 +1,37 @@
-import { SharingError, type Files } from './types';
+import { SharingError, wholeFiles, type Files } from './types';
 
 export interface MemoryFiles extends Files {
   cache: Map<string, string>;
   canShare: boolean;
   /** What the user picks next. */
-  toPick: string | undefined;
+  toPick: string | Uint8Array | undefined;
+  nameToPick: string;
 }
 
 export function createMemoryFiles(): MemoryFiles {
   const files: MemoryFiles = {
+    ...wholeFiles,
     cache: new Map(),
     canShare: true,
     toPick: undefined,
-    async share(name, text) {
-      files.cache.set(name, text);
-      if (!files.canShare) throw new SharingError();
+    nameToPick: 'backup.json',
+    offersFolder: false,
+    async send({ name, write }, destination) {
+      const parts: string[] = [];
+      await write((text) => void parts.push(text));
+      files.cache.set(name, parts.join(''));
+      if (destination !== 'folder' && !files.canShare) throw new SharingError();
+      return true;
     },
-    async pick() {
-      if (files.toPick === undefined) return undefined;
-      const bytes = new TextEncoder().encode(files.toPick);
-      return { size: bytes.length, bytes: async () => bytes };
+    async pickFile() {
+      const { toPick, nameToPick: name } = files;
+      if (toPick === undefined) return undefined;
+      const bytes = typeof toPick === 'string' ? new TextEncoder().encode(toPick) : toPick;
+      return {
+        name,
+        size: bytes.length,
+        read: async (offset, length) => bytes.subarray(offset, offset + length),
+      };
     },
     clearCache: async () => files.cache.clear(),
   };
