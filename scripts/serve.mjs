@@ -4,8 +4,8 @@ import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
 
 /** Serves the browser build on this machine only. Port 0 takes a free one. */
-export async function serveBuild(port = 0) {
-  const server = createServer(sirv('dist', { single: true, dev: true }));
+export async function serveBuild(port = 0, folder = 'dist') {
+  const server = createServer(sirv(folder, { single: true, dev: true }));
   await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
   return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close() };
 }
