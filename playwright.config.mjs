@@ -18,7 +18,13 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { baseURL, launchOptions: launchOptions(), timezoneId: 'UTC', actionTimeout: 30_000 },
+  use: {
+    baseURL,
+    launchOptions: launchOptions(),
+    timezoneId: 'UTC',
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+  },
   webServer: { command: `node scripts/serve.mjs ${PORT}`, url: baseURL },
   projects: [
     { name: 'phone', use: { viewport: PHONE }, testIgnore: /\.tablet\./ },

@@ -1,5 +1,6 @@
 import { partsOfDay, weekdayOf, type Day, type DayRange } from '@/domain/calendar';
 import type { ClockTime } from '@/domain/datetime';
+import { services } from '@/services';
 
 import { t } from '.';
 
@@ -15,14 +16,27 @@ export const weekdayName = (weekday: number, length: Length): string =>
 export const monthName = (day: Day, length: Length): string =>
   nameIn('months', length, partsOfDay(day).month);
 
-export const clockTime = (time: ClockTime): string => time;
+// The device's conventions are read once, at launch, so a screen may keep what it has worded.
+export const uses24Hours = (): boolean => services.clock.conventions.uses24Hours;
+const order = (): 'monthFirst' | 'dayFirst' =>
+  services.clock.conventions.isMonthFirst ? 'monthFirst' : 'dayFirst';
+
+/** "19:05" or "7:05 PM" */
+export function clockTime(time: ClockTime): string {
+  if (uses24Hours()) return time;
+  const hour = +time.slice(0, 2);
+  return t(hour < 12 ? 'dates.beforeNoon' : 'dates.afterNoon', {
+    hour: hour % 12 || 12,
+    minute: time.slice(3),
+  });
+}
 
 const yearOf = (day: Day): number => partsOfDay(day).year;
 
-/** "6 January", with the year when it is not that of `today`. */
+/** "6 January" or "January 6", with the year when it is not that of `today`. */
 export function dayAndMonth(day: Day, today: Day, length: Length = 'long'): string {
   const { year, dayOfMonth } = partsOfDay(day);
-  return t(year === yearOf(today) ? 'dates.dayMonth' : 'dates.dayMonthYear', {
+  return t(`dates.${order()}.${year === yearOf(today) ? 'withoutYear' : 'withYear'}`, {
     day: dayOfMonth,
     month: monthName(day, length),
     year,
@@ -30,7 +44,7 @@ export function dayAndMonth(day: Day, today: Day, length: Length = 'long'): stri
 }
 
 export function fullDay(day: Day, today: Day, length: Length = 'long'): string {
-  return t('dates.withWeekday', {
+  return t(`dates.${order()}.withWeekday`, {
     weekday: weekdayName(weekdayOf(day), length),
     date: dayAndMonth(day, today, length),
   });

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@/domain/datetime';
 
+import { deviceConventions } from './deviceConventions';
 import type { Clock } from './types';
 
 function newFormatter(): Intl.DateTimeFormat {
@@ -19,6 +20,7 @@ export function createDeviceClock(): Clock {
   let formatter: Intl.DateTimeFormat | undefined;
 
   return {
+    conventions: deviceConventions(),
     now: () => Date.now(),
     zone(instant) {
       const shown = (formatter ??= newFormatter()).format(instant).match(/\d+/g) ?? [];

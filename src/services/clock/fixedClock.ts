@@ -10,6 +10,7 @@ export interface FixedClock extends Clock {
 export function createFixedClock(start: IsoDateTime): FixedClock {
   let stamp = start;
   return {
+    conventions: { uses24Hours: true, isMonthFirst: false, weekStart: 'mon' },
     now: () => instantOf(stamp, UTC),
     zone: (instant) => zoneOf(stamp, UTC)(instant),
     refreshZone: () => stamp.slice(19),

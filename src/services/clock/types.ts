@@ -1,3 +1,4 @@
+import type { Conventions } from '@/domain/conventions';
 import type { Zone } from '@/domain/datetime';
 
 export interface Clock {
@@ -6,4 +7,5 @@ export interface Clock {
   zone: Zone;
   /** Looks up the device's time zone again, and returns its name. */
   refreshZone(): string;
+  conventions: Conventions;
 }
