@@ -14,6 +14,8 @@ import type { StorageError } from '@/services/repository/errors';
 export interface JournalState {
   isLoaded: boolean;
   openError: StorageError | undefined;
+  /** Set once a read or a write has met a damaged part of the file. */
+  isDamaged: boolean;
   showsIntro: boolean;
   today: Day;
   hour: number;
@@ -32,6 +34,7 @@ export interface JournalState {
 export const useJournal = create<JournalState>(() => ({
   isLoaded: false,
   openError: undefined,
+  isDamaged: false,
   showsIntro: false,
   today: 0,
   hour: 0,

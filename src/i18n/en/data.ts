@@ -26,6 +26,10 @@ export const data = {
     newerRelease:
       'It was saved by a newer version of this app, and has been left untouched. Update the app to open it.',
   },
+  trouble: {
+    full: '{{message}}. Storage is full: free some space first.',
+    damaged: 'That failed because your journal is damaged. Settings can export or restore it.',
+  },
   settings: {
     title: 'Settings',
     preferences: 'Preferences',
@@ -42,6 +46,9 @@ export const data = {
     button: 'Export data',
     note: 'This file is your only backup, and it is not encrypted. Keep it somewhere safe.',
     working: 'Preparing your export',
+    cardTitle: 'Time for a backup',
+    cardBody: 'Your changes since {{day}} are only on this device.',
+    putOff: 'Not now',
     sharingFailed:
       "Couldn't open the share sheet. The file stays in the app's cache until the next launch; try again.",
     writingFailed:
