@@ -38,6 +38,6 @@ function EraseSheet({ onAnswer }: { onAnswer(isConfirmed: boolean): void }): Rea
   );
 }
 
-export function confirmErase(): Promise<boolean> {
+export function confirmErase(): Promise<boolean | undefined> {
   return presentQuestion((answer) => <EraseSheet onAnswer={answer} />);
 }
