@@ -94,21 +94,36 @@ export function createRepository(database: Database): Repository {
   const read: Database['read'] = (job) => database.read(job).catch(failAs('read'));
   const write: Database['write'] = (job) => database.write(job).catch(failAs('write'));
 
+  let onChanged: (() => void) | undefined;
+  async function change<Result>(
+    touched: string[],
+    job: (tables: Tables) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await write(job);
+    if (LIST_NAMES.some((list) => touched.includes(list))) onChanged?.();
+    return result;
+  }
+
   return {
     list: (table, selection = {}) => read((tables) => tables.select(table, selection)),
     count: (table, where = {}) => read((tables) => tables.count(table, where)),
     settings: () => read(readSettings),
     dayCounts: () => read((tables) => tables.dayCounts()),
-    save: (rows, removals = {}) => write((tables) => applyChange(tables, rows, removals)),
+    save: (rows, removals = {}) =>
+      change(Object.keys({ ...rows, ...removals }), (tables) =>
+        applyChange(tables, rows, removals),
+      ),
     remove: (table, id) =>
-      write(async (tables) => {
+      change([table], async (tables) => {
         const removed = await withDependants(tables, table, id);
         const draft = table === 'dreams' && { dreamDrafts: { id } };
         await applyChange(tables, {}, { ...draft, [table]: { id } });
         return removed;
       }),
     restore: (removed) =>
-      write(async (tables) => applyChange(tables, await rowsToRestore(tables, removed), {})),
+      change([removed.table], async (tables) =>
+        applyChange(tables, await rowsToRestore(tables, removed), {}),
+      ),
 
     exportAll: (onProgress) =>
       read(async (tables) => ({
@@ -128,7 +143,7 @@ export function createRepository(database: Database): Repository {
       }),
 
     mergeById: (lists, zone, onProgress) =>
-      write(async (tables) => {
+      change(Object.keys(lists), async (tables) => {
         const { save, remove } = planMerge(
           await readLists(tables, stretch(onProgress, 0, 0.4)),
           lists,
@@ -142,5 +157,9 @@ export function createRepository(database: Database): Repository {
       }),
 
     compact: () => database.compact().catch(failAs('write')),
+    whileClosed: (job) => database.whileClosed(job).catch(failAs('write')),
+    onRecordsChanged(listener) {
+      onChanged = listener;
+    },
   };
 }

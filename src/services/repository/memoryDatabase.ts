@@ -99,6 +99,7 @@ export function createMemoryDatabase(): MemoryDatabase {
         return result;
       }),
     compact: async () => undefined,
+    whileClosed: inTurn,
   };
   return database;
 }

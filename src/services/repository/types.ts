@@ -53,6 +53,9 @@ export interface Repository {
   mergeById(lists: Lists, zone: Zone, onProgress?: OnProgress): Promise<void>;
   /** Rewrites the file, so that nothing deleted stays in it. */
   compact(): Promise<void>;
+  whileClosed: Database['whileClosed'];
+  /** Sets the one listener to stored changes. Settings, drafts and replacing everything do not count. */
+  onRecordsChanged(listener: () => void): void;
 }
 
 /** What the repository needs from a database. Deleting follows the domain's `REFERENCES`. */
@@ -78,4 +81,6 @@ export interface Database {
   read<Result>(job: (tables: Tables) => Promise<Result>): Promise<Result>;
   write<Result>(job: (tables: Tables) => Promise<Result>): Promise<Result>;
   compact(): Promise<void>;
+  /** Closes the file for `job`. The next call opens it again. */
+  whileClosed(job: () => Promise<void>): Promise<void>;
 }

@@ -41,5 +41,11 @@ export function createSqliteDatabase(connect: () => Promise<Connection>): Databa
         inTransaction(connection, () => job(sqliteTables(connection))),
       ),
     compact: () => withConnection((connection) => connection.execAsync('VACUUM')),
+    whileClosed: (job) =>
+      inTurn(async () => {
+        await opened?.closeAsync().catch(() => undefined);
+        opened = undefined;
+        await job();
+      }),
   };
 }
