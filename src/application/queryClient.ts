@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 /** The first part of each query's key. */
-export type Area = 'logs' | 'dreams' | 'drafts' | 'mood' | 'ratings' | 'tasks';
+export type Area = 'logs' | 'notes' | 'dreams' | 'drafts' | 'mood' | 'ratings' | 'tasks';
 
 // Only the app's own commands change the database, so a result holds until one of them says otherwise.
 export const queryClient = new QueryClient({

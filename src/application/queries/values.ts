@@ -1,7 +1,9 @@
+import type { Day } from '@/domain/calendar';
 import type { AlignmentRating, Task } from '@/domain/records/types';
 import { alignmentHistory } from '@/domain/values/alignment';
 import { services } from '@/services';
 
+import { upTo } from './conditions';
 import { useStored } from './useStored';
 
 export function useAlignmentHistory(valueId: string): AlignmentRating[] | undefined {
@@ -32,6 +34,25 @@ export function useLatestRating(valueId: string): AlignmentRating | null | undef
 export function useOpenTasks(): Task[] | undefined {
   return useStored(['tasks', 'open'], (repository) =>
     repository.list('tasks', { where: { status: 'open' } }),
+  );
+}
+
+export interface DueTasks {
+  /** Those due today, then the overdue ones, latest first. */
+  tasks: Task[];
+  /** How many there are, those past the limit included. */
+  total: number;
+}
+
+export function useDueTasks(today: Day, limit: number): DueTasks | undefined {
+  const where = { status: 'open', dueDate: upTo(today) };
+  return useStored(
+    ['tasks', 'due', today, limit],
+    async (repository) => ({
+      tasks: await repository.list('tasks', { where, newestBy: ['dueDate'], limit }),
+      total: await repository.count('tasks', where),
+    }),
+    { keepsPrevious: true },
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { spoken } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 
 import type { Field } from './useForm';
@@ -10,12 +11,14 @@ import { outOfReach } from '../platform/concealment';
 
 const ROOM_FOR_SWITCH = 72;
 
+interface Props extends Field<boolean> {
+  label: string;
+  hint?: string;
+  disabled?: boolean;
+}
+
 /** The whole row is the control, since a bare switch is under 44 points high. */
-export function Toggle({
-  label,
-  value,
-  onChange,
-}: Field<boolean> & { label: string }): ReactElement {
+export function Toggle({ label, hint, disabled, value, onChange }: Props): ReactElement {
   const colors = usePalette();
   // The browser's switch has its own name for the thumb colour when on.
   const thumb = { thumbColor: colors.onGradient, activeThumbColor: colors.onGradient };
@@ -23,16 +26,23 @@ export function Toggle({
     <View>
       <Touchable
         role="switch"
-        label={label}
+        label={spoken(label, hint)}
+        disabled={disabled}
         aria-checked={value}
         style={styles.row}
         onPress={() => onChange(!value)}
       >
-        <Text>{label}</Text>
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="caption" tone="secondary">
+            {hint}
+          </Text>
+        ) : null}
       </Touchable>
       <View style={styles.switch} {...outOfReach(true)}>
         <Switch
           value={value}
+          disabled={disabled}
           trackColor={{ false: colors.switchOff, true: colors.accent }}
           ios_backgroundColor={colors.switchOff}
           {...thumb}

@@ -24,7 +24,7 @@ export interface Form<Values> {
 
 interface Options<Values, Valid> {
   initial: Values;
-  draft?: Values;
+  draft?: Partial<Values>;
   check(values: Values): Checked<Valid>;
   /** Resolves to whether it was stored. If not, the form stays as it is. */
   save(valid: Valid, values: Values): Promise<boolean>;

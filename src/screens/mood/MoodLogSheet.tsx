@@ -27,14 +27,17 @@ import { LevelField } from './components/LevelField';
 
 interface Props {
   entry: MoodEntry | undefined;
+  /** The face that was tapped to open the sheet. */
+  level?: number;
   onClose(): void;
 }
 
-function MoodLogSheet({ entry, onClose }: Props): ReactElement {
+function MoodLogSheet({ entry, level, onClose }: Props): ReactElement {
   const id = useRecordId(entry?.id);
   const [openedAt] = useState(now);
   const form = useForm({
     initial: moodToForm(entry, openedAt),
+    draft: level === undefined ? undefined : { level },
     check: (values) => checkMood(values, id, entry?.timestamp ?? openedAt),
     save: (mood) => saveMood(mood, entry),
     onSaved() {
@@ -78,6 +81,10 @@ function MoodLogSheet({ entry, onClose }: Props): ReactElement {
 
 export function showMoodLog(entry?: MoodEntry): void {
   present((close) => <MoodLogSheet entry={entry} onClose={close} />);
+}
+
+export function showMoodLogAt(level: number): void {
+  present((close) => <MoodLogSheet entry={undefined} level={level} onClose={close} />);
 }
 
 const styles = StyleSheet.create({
