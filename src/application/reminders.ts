@@ -48,15 +48,6 @@ export async function askAndSyncReminders(): Promise<void> {
   await syncReminders();
 }
 
-export function areRemindersBlocked({
-  habits,
-  settings,
-  reminderPermission,
-}: JournalState): boolean {
-  const isRefused = reminderPermission === 'denied' || reminderPermission === 'askable';
-  return isRefused && wantedReminders(habits, settings).length > 0;
-}
-
 export function openNotificationSettings(): void {
   services.reminders.openSystemSettings().catch(reportFailure);
 }

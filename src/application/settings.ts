@@ -9,13 +9,15 @@ import { askAndSyncReminders } from './reminders';
 import { historyIn } from './selectors';
 import { useJournal } from './store';
 
-export function changeSettings(change: Partial<Settings>): Promise<boolean> {
-  return simpleCommand(async () => {
-    const settings = { ...useJournal.getState().settings, ...change };
-    await services.repository.save({ settings: [{ ...settings, id: SETTINGS_ID }] });
-    useJournal.setState({ settings });
-  });
+/** For use inside a command. */
+export async function storeSettings(change: Partial<Settings>): Promise<void> {
+  const settings = { ...useJournal.getState().settings, ...change };
+  await services.repository.save({ settings: [{ ...settings, id: SETTINGS_ID }] });
+  useJournal.setState({ settings });
 }
+
+export const changeSettings = (change: Partial<Settings>): Promise<boolean> =>
+  simpleCommand(() => storeSettings(change));
 
 export async function switchReminders(remindersEnabled: boolean): Promise<void> {
   if (await changeSettings({ remindersEnabled })) await askAndSyncReminders();

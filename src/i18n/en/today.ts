@@ -28,6 +28,18 @@ export const today = {
     time: 'Reminder time',
     needsDevice: 'Reminders need the phone or tablet app.',
     switchedOff: 'Reminders are switched off in Settings.',
+    archived: 'An archived habit has no reminders.',
+    resting: 'The reminder stays quiet while this habit rests.',
+    tooMany: 'Only the first {{most}} habits with a reminder can ring. Move this one up the list.',
+    at: 'reminder {{time}}',
+    silent: {
+      archived: 'no reminder while archived',
+      needsDevice: 'no reminder in a browser',
+      switchedOff: 'reminders off in Settings',
+      blocked: 'reminder blocked in system settings',
+      tooMany: 'no reminder past the first {{most}}',
+      resting: 'no reminder while resting',
+    },
     refusedTitle: 'Notifications are off',
     refusedBody:
       'The habit is saved without that reminder. Allow notifications in system settings, then set the time again.',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { areRemindersBlocked, openNotificationSettings } from '@/application/reminders';
+import { openNotificationSettings } from '@/application/reminders';
+import { areRemindersBlocked } from '@/application/reminderSilence';
 import { useJournal } from '@/application/store';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
