@@ -14,11 +14,12 @@ function bringBack(removed: Removed): Promise<boolean> {
   });
 }
 
-/** Deletes a record, and says so in a toast whose Undo brings it back with all that went with it. */
+/** Ends a command that removed a record, with a toast whose Undo brings back all that went. */
+export async function offerUndo(removed: Removed, message: string): Promise<void> {
+  await reloadJournal();
+  showToast({ message, actions: [{ label: t('common.undo'), run: () => bringBack(removed) }] });
+}
+
 export function deleteWithUndo(list: ListName, id: string, message: string): Promise<boolean> {
-  return simpleCommand(async () => {
-    const removed = await services.repository.remove(list, id);
-    await reloadJournal();
-    showToast({ message, actions: [{ label: t('common.undo'), run: () => bringBack(removed) }] });
-  });
+  return simpleCommand(async () => offerUndo(await services.repository.remove(list, id), message));
 }

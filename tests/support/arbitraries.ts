@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { toDay, toIsoDate } from '@/domain/calendar';
-import { ELEMENT_KINDS, EMOTIONS, LIFE_DOMAINS } from '@/domain/records/vocabulary';
+import { ELEMENT_KINDS, EMOTIONS, LIFE_DOMAINS, WEEKDAYS } from '@/domain/records/vocabulary';
 
 const between = (min, max) => fc.integer({ min, max });
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined });
@@ -79,6 +79,7 @@ const dreams = listOf({
   createdAt: stamp,
   updatedAt: stamp,
 });
+const weekdays = maybe(fc.subarray([...WEEKDAYS], { minLength: 1 }));
 const habitsFor = (linkable) =>
   listOf({
     name: name(50),
@@ -92,8 +93,11 @@ const habitsFor = (linkable) =>
     createdAt: stamp,
     updatedAt: maybe(stamp),
     position: maybe(between(0, 9)),
+    unit: maybe(name(12)),
+    weekdays,
+    quietWhenDone: maybe(fc.boolean()),
     pastTargets: maybe(
-      fc.array(fc.record({ until: anyDate, target: between(1, 31) }), { maxLength: 1 }),
+      fc.array(fc.record({ until: anyDate, target: between(1, 31), weekdays }), { maxLength: 1 }),
     ),
   });
 
@@ -115,6 +119,16 @@ export const anyJournal = fc
           { date: anyDate, count: between(1, 400), createdAt: stamp },
           8,
         ),
+        habitRests: childrenOf(parents.habits, 'habitId', {
+          from: anyDate,
+          until: maybe(fc.constant('2026-03-01')),
+          updatedAt: maybe(stamp),
+        }),
+        habitNotes: childrenOf(parents.habits, 'habitId', {
+          date: anyDate,
+          text: name(100),
+          updatedAt: maybe(stamp),
+        }),
         dreamElements: childrenOf(parents.dreams, 'dreamId', {
           kind: fc.constantFrom(...ELEMENT_KINDS),
           label: name(40),

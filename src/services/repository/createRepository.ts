@@ -23,9 +23,9 @@ const MOST_DAYS_RECOUNTED_SINGLY = 100;
 const PARENTS_FIRST: readonly TableName[] = ['settings', ...LIST_NAMES, 'dreamDrafts'];
 const CHILDREN_FIRST = [...PARENTS_FIRST].reverse();
 
-async function readSettings(tables: Tables): Promise<Settings> {
+async function readSettings(tables: Tables, whenUnset = DEFAULT_SETTINGS): Promise<Settings> {
   const [row] = await tables.select('settings', {});
-  if (!row) return DEFAULT_SETTINGS;
+  if (!row) return whenUnset;
   const { id, ...settings } = row;
   return settings;
 }
@@ -107,15 +107,16 @@ export function createRepository(database: Database): Repository {
   return {
     list: (table, selection = {}) => read((tables) => tables.select(table, selection)),
     count: (table, where = {}) => read((tables) => tables.count(table, where)),
-    settings: () => read(readSettings),
+    settings: (whenUnset) => read((tables) => readSettings(tables, whenUnset)),
     dayCounts: () => read((tables) => tables.dayCounts()),
     save: (rows, removals = {}) =>
       change(Object.keys({ ...rows, ...removals }), (tables) =>
         applyChange(tables, rows, removals),
       ),
-    remove: (table, id) =>
+    remove: (table, id, first = {}) =>
       change([table], async (tables) => {
         const removed = await withDependants(tables, table, id);
+        await applyChange(tables, first, {});
         const draft = table === 'dreams' && { dreamDrafts: { id } };
         await applyChange(tables, {}, { ...draft, [table]: { id } });
         return removed;

@@ -54,9 +54,9 @@ function tablesOver(contents: Contents): Tables {
   }
 
   return {
-    async select(table, { where = {}, newestBy, limit }) {
+    async select(table, { where = {}, newestBy, offset, limit }) {
       const rows = rowsWhere(table, where);
-      return copyOf((newestBy ? newestFirst(rows, newestBy) : rows).slice(0, limit));
+      return copyOf((newestBy ? newestFirst(rows, newestBy) : rows).slice(offset).slice(0, limit));
     },
     async selectAll(table, onRead) {
       onRead(contents[table].length);

@@ -1,3 +1,4 @@
+import { upsertById } from '@/domain/collections';
 import { REFERENCES, type Reference } from '@/domain/records/journal';
 
 import type { Removed, RowOf, Rows, TableName, Tables } from './types';
@@ -20,13 +21,19 @@ export async function withDependants(
   return { table, id, rows: rows as Rows };
 }
 
-/** Records that only lost a link may have changed since, so they get back the link and nothing else. */
+/** Records that outlived the removal may have changed since, so they get back the link and nothing else. */
 export async function rowsToRestore(tables: Tables, { table, id, rows }: Removed): Promise<Rows> {
   const restored: AnyRows = { ...rows };
   for (const { list, field, whenParentGoes } of referencesTo(table)) {
-    if (whenParentGoes !== 'unlink') continue;
-    const where = { id: (rows[list] ?? []).map((row) => row.id) };
-    restored[list] = (await tables.select(list, { where })).map((row) => ({ [field]: id, ...row }));
+    const former = restored[list] ?? [];
+    const survivors = await tables.select(list, { where: { id: former.map((row) => row.id) } });
+    restored[list] =
+      whenParentGoes === 'unlink'
+        ? survivors.map((row) => ({ [field]: id, ...row }))
+        : upsertById(
+            former,
+            survivors.map((row) => ({ ...row, [field]: id })),
+          );
   }
   return restored as Rows;
 }

@@ -21,6 +21,7 @@ export interface Selection<Table extends TableName> {
   where?: Where<Table>;
   /** Without it, rows come in the order they were first saved. */
   newestBy?: (keyof RowOf[Table] & string)[];
+  offset?: number;
   limit?: number;
 }
 
@@ -41,12 +42,12 @@ export interface Repository {
     selection?: Selection<Table>,
   ): Promise<RowOf[Table][]>;
   count<Table extends TableName>(table: Table, where?: Where<Table>): Promise<number>;
-  settings(): Promise<Settings>;
+  settings(whenUnset?: Settings): Promise<Settings>;
   dayCounts(): Promise<CountsByHabit>;
   /** Removes, then adds or updates by id. */
   save(rows: Rows, removals?: Removals): Promise<void>;
-  /** Takes dependent records along. Refuses a value that has open tasks. */
-  remove(table: TableName, id: string): Promise<Removed>;
+  /** Takes dependent records along. Refuses a value that has open tasks once `first` is saved. */
+  remove(table: TableName, id: string, first?: Rows): Promise<Removed>;
   restore(removed: Removed): Promise<void>;
   exportAll(onProgress?: OnProgress): Promise<Journal>;
   replaceAll(journal: Journal, onProgress?: OnProgress): Promise<void>;

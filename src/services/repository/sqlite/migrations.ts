@@ -133,6 +133,9 @@ ALTER TABLE settings ADD COLUMN lastExportAt TEXT;
 ALTER TABLE settings ADD COLUMN unexportedSince TEXT;
 ALTER TABLE settings ADD COLUMN exportPutOffOn TEXT;
 
+DROP INDEX tasksByStatus;
+CREATE INDEX tasksByDueDate ON tasks (status, dueDate);
+
 ALTER TABLE habits ADD COLUMN unit TEXT CHECK (length(unit) <= 12);
 ALTER TABLE habits ADD COLUMN weekdays TEXT CHECK (json_array_length(weekdays) > 0);
 ALTER TABLE habits ADD COLUMN quietWhenDone INTEGER CHECK (quietWhenDone IN (0, 1));

@@ -41,13 +41,13 @@ function upsertSql(table: TableName): string {
 
 export function sqliteTables(connection: Connection): Tables {
   return {
-    async select(table, { where = {}, newestBy, limit = -1 }) {
+    async select(table, { where = {}, newestBy, offset = 0, limit = -1 }) {
       const { from, parameters } = rowsWhere(table, where);
       const order = newestBy
         ? `${newestBy.map((field) => `"${field}" DESC`).join(', ')}, rowid DESC`
         : 'rowid';
-      const sql = `SELECT json_group_array(${rowAsJson(table)}) AS result FROM (SELECT * ${from} ORDER BY ${order} LIMIT ?)`;
-      return decodeRows(table, await queryResult(connection, sql, [...parameters, limit]));
+      const sql = `SELECT json_group_array(${rowAsJson(table)}) AS result FROM (SELECT * ${from} ORDER BY ${order} LIMIT ? OFFSET ?)`;
+      return decodeRows(table, await queryResult(connection, sql, [...parameters, limit, offset]));
     },
 
     async selectAll<Table extends TableName>(table: Table, onRead: (rows: number) => void) {
