@@ -20,6 +20,8 @@ export const today = {
     logMood: 'Log mood',
     lastMood: 'Last: {{level}}, {{day}} {{time}}',
     tasksDue: 'Tasks due today',
+    tasksDueAndOverdue: 'Due and overdue',
+    nothingDue: 'Nothing due',
   },
   reminders: {
     channel: 'Habit reminders',
