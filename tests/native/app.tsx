@@ -2,7 +2,7 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { useOverlays } from '@/components/overlays/overlays';
+import { closeAllOverlays } from '@/components/overlays/overlays';
 
 import { App } from '../../App';
 import { startOnStandIns } from '../support/standIns';
@@ -27,7 +27,7 @@ export async function resize(size) {
 /** Draws the whole app over stand-ins, and returns them. */
 export async function launch({ size = PHONE, ...state } = {}) {
   await resize(size);
-  useOverlays.setState({ stack: [] });
+  closeAllOverlays();
   const standIns = await startOnStandIns(state);
   render(<App />);
   await settle();
