@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 
 import { button, installWith } from '../../scripts/drive.mjs';
+import { SLIP } from '../../src/components/common/slipGuard';
 import { aBackup } from '../support/records';
 
 export { button, importFile, openTab, pickFile } from '../../scripts/drive.mjs';
@@ -48,7 +49,11 @@ export async function reopenAt(page, time, path = '/today') {
 export async function withTimeHeld(page, steps) {
   // The clock only pauses at a time to come, and no test lasts long enough to pass this one.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + test.info().timeout);
+  // A click waits for the shield over the last one to lift, which takes time too.
+  const shield = page.getByTestId('slip-shield');
+  await page.addLocatorHandler(shield, () => page.clock.runFor(SLIP.ms), { noWaitAfter: true });
   await steps();
+  await page.removeLocatorHandler(shield);
   await page.clock.resume();
 }
 

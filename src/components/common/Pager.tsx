@@ -24,6 +24,7 @@ export function Pager({ subject, bare, onEarlier, onLater }: Props): ReactElemen
     <Row gap={bare ? 'none' : 'sm'}>
       <IconButton
         bare={bare}
+        repeats
         icon="chevron-back"
         label={label('earlier')}
         disabled={!onEarlier}
@@ -31,6 +32,7 @@ export function Pager({ subject, bare, onEarlier, onLater }: Props): ReactElemen
       />
       <IconButton
         bare={bare}
+        repeats
         icon="chevron-forward"
         label={label('later')}
         disabled={!onLater}

@@ -13,12 +13,12 @@ import { t } from '@/i18n';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
+import { Coverable } from './Coverable';
 import { Icon } from './Icon';
 import { RowCard, type RowCardProps } from './RowCard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { showMenu, type MenuAction } from '../overlays/menu';
-import { outOfReach } from '../platform/concealment';
 
 const ACTION_WIDTH = 76;
 // The library's default of 2 points would steal taps and vertical scrolls.
@@ -85,7 +85,7 @@ export function SwipeRowCard({ title, actions, ...row }: Props): ReactElement {
         )}
       </Layer>
       <Layer onPress={ignorePress}>
-        <View {...outOfReach(isOpen)}>
+        <Coverable isCovered={isOpen}>
           <RowCard
             {...row}
             onLongPress={() => showMenu(title, actions)}
@@ -94,7 +94,7 @@ export function SwipeRowCard({ title, actions, ...row }: Props): ReactElement {
               actions.find(({ label }) => label === nativeEvent.actionName)?.run()
             }
           />
-        </View>
+        </Coverable>
         {/* Also keeps the end of a mouse swipe from pressing the row. */}
         {isOpen && (
           <Touchable

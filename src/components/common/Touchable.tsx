@@ -1,26 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET } from '@/theme/metrics';
 
-import { rememberPress } from './lastPress';
+import { PressArea, type PressAreaProps } from './PressArea';
 import { pressWithSpace } from '../platform/focus';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'role' | 'onPress'
-> {
+export interface TouchableProps extends Omit<PressAreaProps, 'style' | 'children' | 'role'> {
   label: string;
   role?: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'menuitem';
-  /** There is no event when the space bar pressed it. */
-  onPress(event?: GestureResponderEvent): unknown;
   /** Marks the row whose record is open. */
   isCurrent?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -38,14 +26,11 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <PressArea
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={(event) => {
-        rememberPress(event?.nativeEvent?.pageY);
-        onPress(event);
-      }}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.target,
         style,

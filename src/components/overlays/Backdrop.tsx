@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/theme/theme';
 
 import { Appear } from './Appear';
+import { PressArea } from '../common/PressArea';
 import { useCloseKey } from '../platform/useCloseKey';
 
 /** Closes its overlay on a tap outside it, the back button or Escape. Screen readers use the overlay's own buttons. */
@@ -18,7 +19,7 @@ export function Backdrop({
   useCloseKey(onClose);
   return (
     <Appear style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: scrim }]} aria-hidden>
-      <Pressable
+      <PressArea
         style={StyleSheet.absoluteFill}
         accessible={false}
         tabIndex={-1}

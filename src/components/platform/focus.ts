@@ -14,3 +14,6 @@ export function focusOverlay(view: View): void {
 export function pressWithSpace(_press: () => void): ViewProps {
   return {};
 }
+
+/** On a device, a tap on a plain view never moves the focus. */
+export const LEAVES_FOCUS_ALONE: ViewProps = {};

@@ -22,3 +22,8 @@ export function pressWithSpace(press: () => void): ViewProps {
   };
   return { onKeyDown } as ViewProps;
 }
+
+/** A click on a view with these props neither moves the focus nor selects text. */
+export const LEAVES_FOCUS_ALONE = {
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+} as ViewProps;
