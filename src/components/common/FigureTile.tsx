@@ -14,12 +14,14 @@ interface Props {
   unit?: string;
   caption: string;
   testID?: string;
+  /** Further lines under the caption. */
+  children?: ReactNode;
 }
 
 const NARROW_PANE = 360;
 const LEAST_TILE_WIDTH = 84;
 
-export function FigureTile({ figure, unit, caption, testID }: Props): ReactElement {
+export function FigureTile({ figure, unit, caption, testID, children }: Props): ReactElement {
   const scale = useTextScale();
   const isNarrow = usePane().width < NARROW_PANE;
   return (
@@ -27,15 +29,20 @@ export function FigureTile({ figure, unit, caption, testID }: Props): ReactEleme
       gap="none"
       accessible
       testID={testID}
-      style={[styles.tile, { flexBasis: LEAST_TILE_WIDTH * scale }]}
+      style={[
+        styles.tile,
+        { flexBasis: LEAST_TILE_WIDTH * scale },
+        Boolean(children) && styles.fromTop,
+      ]}
     >
       <Text variant={isNarrow ? 'greeting' : 'display'} centered>
         {figure}
         {unit && <Text variant="caption" tone="secondary" style={styles.unit}>{` ${unit}`}</Text>}
       </Text>
-      <Text variant="caption" tone="secondary" centered>
+      <Text variant="caption" tone={children ? 'text' : 'secondary'} centered>
         {caption}
       </Text>
+      {children}
     </Card>
   );
 }
@@ -57,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs / 2,
     paddingVertical: space.sm,
   },
+  fromTop: { justifyContent: 'flex-start' },
   unit: { letterSpacing: 0 },
 });
