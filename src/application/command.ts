@@ -2,23 +2,27 @@ import { t } from '@/i18n';
 import { createQueue } from '@/services/queue';
 import { StorageError } from '@/services/repository/errors';
 
-import { showToast } from './toasts';
+import { explainFailure } from './storageTrouble';
+import { dismissToastsAbout, showToast } from './toasts';
 
 const inTurn = createQueue();
 
 /**
  * Runs one change: check the rule, write, then update the store. Commands run one at a time, so each
- * check sees the one before it. A storage failure shows the toast and gives `undefined`.
+ * check sees the one before it. A storage failure gives `undefined` and shows a toast, which the
+ * next success withdraws.
  */
 export async function command<Result>(
   change: () => Promise<Result>,
   failure: string = t('errors.saveFailed'),
 ): Promise<Result | undefined> {
   try {
-    return await inTurn(change);
+    const result = await inTurn(change);
+    dismissToastsAbout(failure);
+    return result;
   } catch (error) {
     if (!(error instanceof StorageError)) throw error;
-    showToast({ message: failure, isError: true });
+    showToast({ message: explainFailure(failure, error), about: failure, isError: true });
     return undefined;
   }
 }

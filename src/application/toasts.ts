@@ -9,9 +9,12 @@ export interface ToastAction {
 
 export interface ToastContent {
   message: string;
+  /** The ids of what it speaks of, so that it can be withdrawn once it is no longer true. */
+  about?: string | readonly string[];
   isError?: boolean;
   actions?: ToastAction[];
   celebration?: { milestone: Milestone; detail: string };
+  testID?: string;
 }
 
 export interface Toast extends ToastContent {
@@ -30,8 +33,18 @@ export function showToast(content: ToastContent): void {
   }));
 }
 
+function dismissWhere(isMeant: (toast: Toast) => boolean): void {
+  const { toasts } = useToasts.getState();
+  if (toasts.some(isMeant))
+    useToasts.setState({ toasts: toasts.filter((toast) => !isMeant(toast)) });
+}
+
 export function dismissToast(id: number): void {
-  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+  dismissWhere((toast) => toast.id === id);
+}
+
+export function dismissToastsAbout(about: string): void {
+  dismissWhere((toast) => [toast.about].flat().includes(about));
 }
 
 export function dismissAllToasts(): void {

@@ -9,4 +9,5 @@ export const radius = {
 } as const;
 
 export const TOUCH_TARGET = 44;
+export const SHEET_GUTTER = 20;
 export const READABLE_WIDTH = 640;

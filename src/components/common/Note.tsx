@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { radius, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -6,6 +6,7 @@ import { themedStyles } from '@/theme/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { announce } from '../platform/announce';
 
 const ICONS = {
   info: 'information-circle',
@@ -23,12 +24,13 @@ interface Props {
 export function Note({ text, kind = 'info', testID, children }: Props): ReactElement {
   const styles = useStyles();
   const isError = kind === 'error';
+  const isResult = kind !== 'info';
+  useEffect(() => {
+    if (isResult) announce(text);
+  }, [isResult, text]);
   return (
     <Column gap="sm" style={styles.note} testID={testID}>
-      <Row
-        role={kind === 'info' ? undefined : 'alert'}
-        aria-live={kind === 'info' ? undefined : 'polite'}
-      >
+      <Row role={isResult ? 'alert' : undefined}>
         <Icon name={ICONS[kind]} tone={isError ? 'danger' : 'accent'} />
         <Column grow>
           <Text variant="caption" tone={isError ? 'danger' : 'text'}>

@@ -1,8 +1,2 @@
-let lastY: number | undefined;
-
-/** Toasts use this to stay away from the finger, which may be about to tap the same place again. */
-export const lastPressY = (): number | undefined => lastY;
-
-export function rememberPress(pageY: number | undefined): void {
-  lastY = pageY;
-}
+/** Goes as soon as `Plot` is built on `PressArea`. */
+export function rememberPress(_pageY: number | undefined): void {}

@@ -1,141 +1,125 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOW } from '@/theme/colors';
-import { radius, space } from '@/theme/metrics';
+import { radius, SHEET_GUTTER, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
 import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
+import { SheetHeader, type SheetTitles } from './SheetHeader';
+import { useOutlineReport } from './sheetOutline';
+import { SheetScroller } from './SheetScroller';
 import { useOverlayFocus } from './useOverlayFocus';
-import { Text } from '../common/Text';
 import { useWindowLayout } from '../layout/useWindowLayout';
+import { useKeyboardHeight } from '../platform/useKeyboardHeight';
 
 const DIALOG_WIDTH = 480;
 const DRAG_TO_CLOSE = 48;
-const FOOTER_CLEARANCE = 104;
+/** What a title, one labelled field and a footer need. */
+const LEAST_ROOM = 260;
 
-interface Props {
-  title: string;
-  subtitle?: string;
-  onClose(): void;
+const stayOpen = (): void => undefined;
+
+interface Props extends SheetTitles {
+  /** Without it, the user cannot close the sheet. */
+  onClose?: () => void;
   /** Stays in view below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
+  /** The footer has its own way out, so the title needs no close button. */
+  hasCancel?: boolean;
   hasFields?: boolean;
   children?: ReactNode;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wide window, in one tree. */
-export function Sheet({
-  title,
-  subtitle,
-  onClose,
-  footer,
-  hasFields,
-  children,
-}: Props): ReactElement {
+export function Sheet({ onClose, footer, hasCancel, children, ...titles }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { usesDialogs } = useWindowLayout();
-  const heading = useOverlayFocus();
+  const { height } = useWindowDimensions();
+  const keyboard = useKeyboardHeight();
+  const titleRef = useOverlayFocus();
+  const report = useOutlineReport();
   const dragDown = Gesture.Pan()
     .runOnJS(true)
     .enabled(!usesDialogs)
-    .onEnd(({ translationY }) => translationY > DRAG_TO_CLOSE && onClose());
+    .onEnd(({ translationY }) => translationY > DRAG_TO_CLOSE && onClose?.());
 
-  const margins = {
-    marginTop: insets.top + space.sm,
-    marginLeft: insets.left,
-    marginRight: insets.right,
-  };
-  const bottom = usesDialogs
-    ? { marginBottom: insets.bottom + space.sm }
-    : { paddingBottom: insets.bottom + space.md };
-  const scroller = {
-    style: styles.scroller,
-    contentContainerStyle: styles.content,
-    keyboardShouldPersistTaps: 'handled',
-    children,
-  } as const;
+  const margins = { marginLeft: insets.left, marginRight: insets.right };
+  const homeBar = keyboard > 0 ? 0 : insets.bottom;
+  // On a phone on its side, the keyboard leaves room for the field alone, so the rest scrolls too.
+  const isCramped = keyboard > 0 && height - keyboard - insets.top < LEAST_ROOM;
+
+  const header = (
+    <SheetHeader
+      {...titles}
+      titleRef={titleRef}
+      onClose={hasCancel ? undefined : onClose}
+      onLayout={report('header')}
+    />
+  );
 
   return (
     <>
-      <Backdrop onClose={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.frame, usesDialogs && styles.centred]}
-      >
+      <Backdrop onClose={onClose ?? stayOpen} />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.frame}>
+        <View
+          style={[styles.gap, { flexBasis: insets.top + space.sm }]}
+          onLayout={report('above')}
+        />
         <Appear
           rise={space.xl}
           role="dialog"
-          aria-label={title}
+          aria-label={titles.title}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, margins, usesDialogs && styles.dialog, bottom]}
+          onLayout={report('whole')}
+          style={[
+            styles.sheet,
+            margins,
+            usesDialogs ? styles.dialog : { paddingBottom: homeBar + space.md },
+          ]}
         >
           <GestureDetector gesture={dragDown}>
             <View style={styles.top} collapsable={false}>
-              <View style={[styles.handle, usesDialogs && styles.hidden]} />
-              <View ref={heading} accessible tabIndex={-1}>
-                <Text variant="title" role="heading" aria-level={2} maxScale={1.3}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="caption" tone="secondary" maxScale={1.3}>
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
+              {!isCramped && header}
             </View>
           </GestureDetector>
-          {hasFields ? (
-            <KeyboardAwareScrollView bottomOffset={FOOTER_CLEARANCE} {...scroller} />
-          ) : (
-            <ScrollView {...scroller} />
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <SheetScroller>
+            {isCramped && header}
+            {children}
+            {isCramped && footer}
+          </SheetScroller>
+          <View onLayout={report('footer')}>
+            {!isCramped && footer && <View style={styles.footer}>{footer}</View>}
+          </View>
         </Appear>
+        {usesDialogs && <View style={[styles.gap, { flexBasis: homeBar + space.sm }]} />}
       </KeyboardAvoidingView>
     </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center' },
+  frame: { flex: 1 },
+  gap: { flexGrow: 1, pointerEvents: 'none' },
   sheet: {
     flexShrink: 1,
-    backgroundColor: colors.page,
-    borderWidth: 1,
-    borderColor: colors.line,
+    backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: SHADOW,
   },
   dialog: {
+    alignSelf: 'center',
     width: DIALOG_WIDTH,
     paddingBottom: space.md,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  top: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.sm,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 48,
-    height: 4,
-    borderRadius: radius.round,
-    backgroundColor: colors.secondary,
-  },
-  hidden: { opacity: 0 },
-  scroller: { flexGrow: 0 },
-  content: { gap: space.snug, paddingHorizontal: space.md, paddingVertical: space.xs },
-  footer: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
+  top: { paddingHorizontal: SHEET_GUTTER },
+  footer: { gap: space.sm, paddingHorizontal: SHEET_GUTTER, paddingTop: space.sm },
 }));

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, type Toast } from '@/application/toasts';
+import { t } from '@/i18n';
 import { spoken } from '@/i18n/phrases';
 import { GRADIENT_ACCENT, GRADIENT_TRACK, HABIT_COLORS, SHADOW } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -13,19 +14,20 @@ import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { announce } from '../platform/announce';
 
 const SHOWN_MS = 4500;
 const MORE_MS_PER_CHARACTER = 30;
 const MAX_SCALE = 1.5;
 
-/** Only its buttons take touches: everything else lets a tap through to the screen. */
+/** A tap anywhere but on its buttons dismisses it, and never reaches what lies beneath. */
 export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { id, message, isError, actions = [], celebration } = toast;
   const isStill = useReducedMotion();
   const announcement = spoken(message, celebration?.detail);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
+    announce(announcement);
     // A timer, because Reanimated skips its own delays under Reduce Motion.
     const timer = setTimeout(
       () => dismissToast(id),
@@ -37,12 +39,17 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   return (
     <Appear
       rise={space.md}
-      pointerEvents="box-none"
       style={styles.toast}
-      testID={celebration ? 'celebration' : 'toast'}
+      testID={toast.testID ?? (celebration ? 'celebration' : 'toast')}
     >
       {celebration && !isStill && <Confetti milestone={celebration.milestone} />}
-      <Gradient style={styles.background} />
+      <Touchable
+        label={t('common.dismiss')}
+        style={StyleSheet.absoluteFill}
+        onPress={() => dismissToast(id)}
+      >
+        <Gradient style={styles.background} />
+      </Touchable>
       <View style={[styles.words, celebration && styles.roomy]}>
         {celebration && <Icon name="flame" size={32} color={HABIT_COLORS.orange.dark} />}
         {isError && <Icon name="alert-circle" color={HABIT_COLORS.red.dark} />}
@@ -95,7 +102,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: GRADIENT_TRACK,
     boxShadow: SHADOW,
-    pointerEvents: 'none',
   },
   words: {
     flexDirection: 'row',

@@ -1,53 +1,62 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToasts, type Toast } from '@/application/toasts';
 import { space } from '@/theme/metrics';
 
-import { useOverlays } from './overlays';
+import { useSheetOutline } from './sheetOutline';
 import { ToastCard } from './ToastCard';
-import { lastPressY } from '../common/lastPress';
+import { toastTop } from './toastPlace';
+import { useLastTap } from '../common/slipGuard';
 import { useWindowLayout } from '../layout/useWindowLayout';
 import { RAIL_WIDTH } from '../layout/windowLayout';
+import { useKeyboardHeight } from '../platform/useKeyboardHeight';
 
 const CLEAR_OF_HEADER = 64;
 const CLEAR_OF_ADD_BUTTON = 64;
-const TOAST_REACH = 190;
+const ONE_LINE_HEIGHT = 52;
+
+/** Where the finger was when the newest toast came. Undo must not land where it may tap again. */
+function useFingerY(newest: number | undefined): number | undefined {
+  const y = useLastTap((state) => state.tap?.y);
+  const [held, setHeld] = useState({ newest, y });
+  if (held.newest !== newest) setHeld({ newest, y });
+  return held.y;
+}
 
 function ToastStack({ toasts }: { toasts: Toast[] }): ReactElement {
-  const { height } = useWindowDimensions();
+  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { hasRail, tabBarHeight, isSplit } = useWindowLayout();
-  const isOverSheet = useOverlays((state) => state.stack.length > 0);
-  const bottom = insets.bottom + tabBarHeight + space.md;
+  const keyboard = useKeyboardHeight();
+  const sheet = useSheetOutline((state) => state.outline);
+  const fingerY = useFingerY(toasts.at(-1)?.id);
+  const [height, setHeight] = useState(ONE_LINE_HEIGHT);
 
-  // Undo must never land under the finger, which may be about to tap the same "+" again.
-  const newest = toasts.at(-1)?.id;
-  const [press, setPress] = useState({ newest, y: lastPressY() });
-  if (press.newest !== newest) setPress({ newest, y: lastPressY() });
-  const isAtTop =
-    isOverSheet || (press.y ?? 0) > Math.max(height - bottom - TOAST_REACH, height / 2);
+  // A message on a phone goes beside the floating "+"; anything larger goes above it.
+  const meetsAddButton = !hasRail && !sheet && keyboard === 0;
+  const fitsBeside = !isSplit && !toasts.some((toast) => toast.celebration);
+  const floor = Math.max(keyboard, insets.bottom + (sheet ? 0 : tabBarHeight));
+  const lift = meetsAddButton && !fitsBeside ? CLEAR_OF_ADD_BUTTON : 0;
+  const room = {
+    top: insets.top + (sheet ? space.sm : CLEAR_OF_HEADER),
+    bottom: window.height - floor - space.md - lift,
+  };
+  const top = toastTop({ height, room, fingerY, sheet });
 
-  // Nor may it cover the floating "+". Only a message on a phone goes beside it; the rest go above.
-  const clearOfAddButton = ({ id, celebration }: Toast): ViewStyle | false =>
-    celebration || isSplit ? id === newest && styles.aboveAddButton : styles.besideAddButton;
-
-  const edge = isAtTop
-    ? { top: insets.top + (isOverSheet ? space.sm : CLEAR_OF_HEADER) }
-    : { bottom };
   return (
     <View
+      testID="toast-stack"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.stack,
-        edge,
-        { left: insets.left + (hasRail ? RAIL_WIDTH : 0), right: insets.right },
+        { top, left: insets.left + (hasRail && !sheet ? RAIL_WIDTH : 0), right: insets.right },
+        meetsAddButton && fitsBeside && styles.besideAddButton,
       ]}
     >
       {toasts.map((toast) => (
-        <View key={toast.id} style={[styles.slot, !isAtTop && !hasRail && clearOfAddButton(toast)]}>
-          <ToastCard toast={toast} />
-        </View>
+        <ToastCard key={toast.id} toast={toast} />
       ))}
     </View>
   );
@@ -63,14 +72,14 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slot: { alignItems: 'center', pointerEvents: 'box-none' },
-  besideAddButton: { paddingRight: CLEAR_OF_ADD_BUTTON },
-  aboveAddButton: { paddingBottom: CLEAR_OF_ADD_BUTTON },
   host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   stack: {
     position: 'absolute',
+    alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.md,
     pointerEvents: 'box-none',
   },
+  besideAddButton: { paddingRight: space.md + CLEAR_OF_ADD_BUTTON },
 });

@@ -38,6 +38,7 @@ function Question<Answer>({
     <Sheet
       title={title}
       onClose={cancel}
+      hasCancel
       footer={
         <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
       }

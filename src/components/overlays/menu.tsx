@@ -57,6 +57,7 @@ function MenuSheet(props: Props): ReactElement {
     <Sheet
       title={props.title}
       onClose={props.onClose}
+      hasCancel
       footer={<Button kind="secondary" label={t('common.cancel')} onPress={props.onClose} />}
     >
       <MenuList {...props} />

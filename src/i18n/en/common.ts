@@ -8,6 +8,7 @@ export const common = {
     close: 'Close',
     closeActions: 'Hide actions',
     delete: 'Delete',
+    dismiss: 'Dismiss message',
     edit: 'Edit',
     earlier: 'Earlier',
     later: 'Later',

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { t } from '@/i18n';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
+
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+
+export interface SheetTitles {
+  title: string;
+  subtitle?: string;
+  /** Drawn before the title, such as a habit's ring. */
+  leading?: ReactNode;
+}
+
+interface Props extends SheetTitles, Pick<ViewProps, 'onLayout'> {
+  titleRef: Ref<View>;
+  /** Without it there is no close button. */
+  onClose?: () => void;
+}
+
+const MAX_SCALE = 1.3;
+
+export function SheetHeader({
+  title,
+  subtitle,
+  leading,
+  titleRef,
+  onClose,
+  onLayout,
+}: Props): ReactElement {
+  return (
+    <Row gap="snug" style={styles.header} onLayout={onLayout}>
+      {leading}
+      <View ref={titleRef} accessible tabIndex={-1} style={styles.titles}>
+        <Text variant="title" role="heading" aria-level={2} maxScale={MAX_SCALE}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary" maxScale={MAX_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {onClose && <IconButton bare icon="close" label={t('common.close')} onPress={onClose} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.md, paddingBottom: space.xs },
+  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});
