@@ -21,7 +21,7 @@ const APP_ID = 'app.dreamjournal.tracker';
 const config: ExpoConfig = {
   name: 'Dream Journal',
   slug: 'dream-journal-habit-tracker',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'dreamjournal',
   orientation: 'default',
   userInterfaceStyle: 'automatic',

@@ -1,13 +1,15 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { ThemeProvider, useTheme } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
 
-import { useJournal } from '@/application/store';
-import { usePane } from '@/components/layout/pane';
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
 
 import { FloatingAdd } from './add/FloatingAdd';
+import { PerJournal } from './PerJournal';
 import type { ListTab, PaneProps, PaneRoutes } from './routes';
-import { useSelection } from './selection';
 import { SplitView } from './SplitView';
 
 const Stack = createNativeStackNavigator<PaneRoutes>();
@@ -22,20 +24,15 @@ interface Props {
   screens?: { [Name in RecordRoute]?: ComponentType<PaneProps<Name>> };
 }
 
-function WhenNothingIsOpen({ children }: { children: ReactNode }): ReactNode {
-  const { isBesideList } = usePane();
-  const { topRoute } = useSelection();
-  return isBesideList && topRoute === 'Home' ? children : null;
-}
-
-/** Replace and Erase start every screen afresh, so that no open form can write old data back. */
-function PerJournal({ children }: { children: ReactNode }): ReactElement {
-  return <Fragment key={useJournal((state) => state.generation)}>{children}</Fragment>;
-}
+const Nothing = (): null => null;
+const SEE_THROUGH: NativeStackNavigationOptions = {
+  contentStyle: { backgroundColor: 'transparent' },
+};
 
 /** Everything a list tab needs: an area only names its screens. */
 export function ListTabStack({ tab, List, Overview, screens = {} }: Props): ReactElement {
   const { isSplit } = useWindowLayout();
+  const theme = useTheme();
   const list = (
     <>
       <PerJournal>
@@ -44,32 +41,39 @@ export function ListTabStack({ tab, List, Overview, screens = {} }: Props): Reac
       <FloatingAdd tab={tab} />
     </>
   );
+  const overview = (
+    <PerJournal>
+      <Overview />
+    </PerJournal>
+  );
   return (
-    <Stack.Navigator
-      initialRouteName="Home"
-      screenOptions={{
-        headerShown: false,
-        animation: isSplit ? 'none' : 'default',
-        gestureEnabled: !isSplit,
-      }}
-      screenLayout={({ children }) => <PerJournal>{children}</PerJournal>}
-      layout={({ state, children }) => (
-        <SplitView stack={state} list={list}>
-          {children}
-        </SplitView>
-      )}
-    >
-      <Stack.Screen name="Home" options={{ contentStyle: { backgroundColor: 'transparent' } }}>
-        {() => (
-          <WhenNothingIsOpen>
-            <Overview />
-          </WhenNothingIsOpen>
+    // The stack paints its container in the theme's background, which would hide what lies under it.
+    <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: 'transparent' } }}>
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{
+          headerShown: false,
+          animation: isSplit ? 'none' : 'default',
+          gestureEnabled: !isSplit,
+          contentStyle: { backgroundColor: theme.colors.background },
+        }}
+        screenLayout={({ children }) => <PerJournal>{children}</PerJournal>}
+        layout={({ state, children }) => (
+          <SplitView stack={state} list={list} overview={overview}>
+            {children}
+          </SplitView>
         )}
-      </Stack.Screen>
-      <Stack.Screen name="Overview" component={Overview} />
-      {Object.entries(screens).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name as RecordRoute} component={screen as ComponentType} />
-      ))}
-    </Stack.Navigator>
+      >
+        <Stack.Screen name="Home" component={Nothing} options={SEE_THROUGH} />
+        <Stack.Screen
+          name="Overview"
+          component={Nothing}
+          options={{ ...SEE_THROUGH, animation: 'none' }}
+        />
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name as RecordRoute} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </ThemeProvider>
   );
 }

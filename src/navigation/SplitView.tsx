@@ -1,68 +1,73 @@
 import { useIsFocused, type NavigationState } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PaneContext, paneOf } from '@/components/layout/pane';
+import { Layer } from '@/components/layout/Layer';
+import { PaneProvider } from '@/components/layout/PaneProvider';
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
-import { COVERED, outOfReach } from '@/components/platform/concealment';
 
-import { selectedIdIn } from './actions';
-import type { PaneRoute } from './routes';
-import { SelectionContext } from './selection';
+import { OverviewLayer } from './OverviewLayer';
+import type { PaneRoute, ReviewSpan } from './routes';
+import { overviewIn, selectedIdIn, SelectionContext, SpanContext } from './selection';
 
 interface Props {
   stack: NavigationState;
   list: ReactNode;
+  overview: ReactNode;
   /** The stack's screens. */
   children: ReactNode;
 }
 
+function useLatestSpan(routed: ReviewSpan | undefined): ReviewSpan {
+  const [latest, setLatest] = useState(routed ?? 'week');
+  if (routed && routed !== latest) setLatest(routed);
+  return latest;
+}
+
 /**
- * A list beside its stack, or under it on a narrow window. Both are always mounted and only their
- * styles change, which is why a resize keeps scroll positions and typed text.
+ * A list, and beside it (or over it, on a narrow window) the overview with the stack's screens on
+ * top. All three stay mounted and only their styles change, which is why a resize keeps scroll
+ * positions and typed text.
  */
-export function SplitView({ stack, list, children }: Props): ReactElement {
+export function SplitView({ stack, list, overview, children }: Props): ReactElement {
   const { isSplit, listWidth, contentWidth } = useWindowLayout();
   const isFocused = useIsFocused();
-  const isListCovered = !isSplit && stack.index > 0;
-  const isStackCovered = !isSplit && stack.index === 0;
+  const overviewRoute = overviewIn(stack);
+  const span = useLatestSpan(overviewRoute?.params?.span);
   const selectedId = selectedIdIn(stack);
   const topRoute = stack.routes[stack.index]?.name as PaneRoute['name'];
+  const hasScreen = topRoute !== 'Home' && topRoute !== 'Overview';
+  const detailLeft = isSplit ? listWidth : 0;
 
   return (
     <SelectionContext value={{ selectedId, topRoute }}>
-      <View style={styles.view}>
-        <View
-          testID={isFocused ? 'list-pane' : undefined}
-          collapsable={false}
-          style={[styles.pane, { left: 0, width: listWidth }, isListCovered && COVERED]}
-          {...outOfReach(isListCovered)}
-        >
-          <PaneContext value={paneOf(listWidth, isSplit ? 'left' : 'whole')}>{list}</PaneContext>
-        </View>
-        <View
-          testID={isFocused ? 'detail-pane' : undefined}
-          collapsable={false}
-          style={[
-            styles.pane,
-            { left: isSplit ? listWidth : 0, right: 0 },
-            isStackCovered && [COVERED, styles.unseen],
-          ]}
-          {...outOfReach(isStackCovered)}
-        >
-          <PaneContext
-            value={isSplit ? paneOf(contentWidth - listWidth, 'right') : paneOf(contentWidth)}
+      <SpanContext value={span}>
+        <View style={styles.view}>
+          <Layer
+            testID={isFocused ? 'list-pane' : undefined}
+            isCovered={!isSplit && topRoute !== 'Home'}
+            style={{ width: listWidth }}
           >
-            {children}
-          </PaneContext>
+            <PaneProvider width={listWidth} side={isSplit ? 'left' : 'whole'}>
+              {list}
+            </PaneProvider>
+          </Layer>
+          <Layer
+            testID={isFocused ? 'detail-pane' : undefined}
+            isCovered={!isSplit && topRoute === 'Home'}
+            style={[styles.detail, { left: detailLeft }]}
+          >
+            <PaneProvider width={contentWidth - detailLeft} side={isSplit ? 'right' : 'whole'}>
+              <OverviewLayer isOpen={overviewRoute !== undefined} isUnderScreen={hasScreen}>
+                {overview}
+              </OverviewLayer>
+              <Layer isCovered={!hasScreen}>{children}</Layer>
+            </PaneProvider>
+          </Layer>
         </View>
-      </View>
+      </SpanContext>
     </SelectionContext>
   );
 }
 
-const styles = StyleSheet.create({
-  view: { flex: 1 },
-  pane: { position: 'absolute', top: 0, bottom: 0 },
-  unseen: { opacity: 0 },
-});
+const styles = StyleSheet.create({ view: { flex: 1 }, detail: { overflow: 'hidden' } });

@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** The routes of a list tab. The list is not one of them: it stays mounted beside or under them all. */
+export const REVIEW_SPANS = ['week', 'month', 'year'] as const;
+export type ReviewSpan = (typeof REVIEW_SPANS)[number];
+
+/** The routes of a tab. In a list tab, Home and Overview only say which of the two lies on top. */
 export type PaneRoutes = {
   Home: undefined;
-  Overview: undefined;
+  Overview: { span: ReviewSpan } | undefined;
   Detail: { id: string };
   New: undefined;
   Edit: { id: string };
@@ -23,10 +26,7 @@ export type PaneProps<Name extends keyof PaneRoutes> = Pick<
 export type ListTab = 'dreams' | 'habits' | 'mood' | 'values';
 export type TabName = 'today' | ListTab;
 
-export type TabRoutes = { today: undefined } & Record<
-  ListTab,
-  NavigatorScreenParams<PaneRoutes> | undefined
->;
+export type TabRoutes = Record<TabName, NavigatorScreenParams<PaneRoutes> | undefined>;
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

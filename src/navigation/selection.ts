@@ -1,6 +1,7 @@
+import type { NavigationState } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
-import type { PaneRoute } from './routes';
+import type { PaneRoute, ReviewSpan } from './routes';
 
 /** What a tab's route says is open, for its list to mark. */
 export interface Selection {
@@ -13,3 +14,20 @@ export const SelectionContext = createContext<Selection>({
   topRoute: 'Home',
 });
 export const useSelection = (): Selection => use(SelectionContext);
+
+/** The span that the overview's route last named. It outlasts the route, as the overview does. */
+export const SpanContext = createContext<ReviewSpan>('week');
+
+const routesIn = (stack: NavigationState): readonly PaneRoute[] =>
+  stack.routes as readonly PaneRoute[];
+
+export function selectedIdIn(stack: NavigationState): string | undefined {
+  return routesIn(stack).findLast((route) => route.name === 'Detail' || route.name === 'Edit')
+    ?.params?.id;
+}
+
+export function overviewIn(
+  stack: NavigationState,
+): Extract<PaneRoute, { name: 'Overview' }> | undefined {
+  return routesIn(stack).find((route) => route.name === 'Overview');
+}

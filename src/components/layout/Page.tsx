@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -7,6 +7,7 @@ import { themedStyles } from '@/theme/theme';
 
 import { Header, type HeaderProps } from './Header';
 import { usePane, type Pane } from './pane';
+import { KeeperContext, KeptRow, useKeptPlace } from './useKeptPlace';
 
 /** Lets the last row scroll clear of the floating "+". */
 const ROOM_FOR_ADD_BUTTON = 96;
@@ -21,27 +22,34 @@ interface Props {
 export function Page({ header, isForm, children }: Props): ReactElement {
   const styles = useStyles();
   const { gutters } = usePane();
-  const scroller: ScrollViewProps = {
+  const scroller = useRef<ScrollView>(null);
+  const { scrollProps, frameProps } = useKeptPlace((y) =>
+    scroller.current?.scrollTo({ y, animated: false }),
+  );
+  const content: ScrollViewProps = {
     contentContainerStyle: [styles.content, gutters],
     keyboardShouldPersistTaps: 'handled',
     children,
   };
   return (
-    <View style={styles.page}>
+    <View style={styles.page} {...frameProps}>
       <View style={[styles.page, isForm && styles.readable]}>
         <Header {...header} />
         {/* The tab stop lets a keyboard scroll a page that has no control of its own. */}
         {isForm ? (
-          <KeyboardAwareScrollView bottomOffset={space.xl} {...scroller} />
+          <KeyboardAwareScrollView bottomOffset={space.xl} {...content} />
         ) : (
-          <ScrollView tabIndex={0} {...scroller} />
+          <ScrollView ref={scroller} tabIndex={0} {...scrollProps} {...content} />
         )}
       </View>
     </View>
   );
 }
 
-interface ListProps<Item> extends FlatListProps<Item> {
+interface ListProps<Item> extends Omit<
+  FlatListProps<Item>,
+  'onScroll' | 'onLayout' | 'onContentSizeChange' | 'CellRendererComponent'
+> {
   header: HeaderProps;
   /** Stays in place between the header and the list. */
   toolbar?: ReactNode;
@@ -49,6 +57,14 @@ interface ListProps<Item> extends FlatListProps<Item> {
   gutters?: Pane['gutters'];
   /** When this changes, the list shows other records and goes back to its top. */
   scrollsToTopOn?: unknown;
+  /** When this changes, the rows are of another kind, and none that was drawn is kept. */
+  startsAfreshOn?: string;
+  /** The rows form one card, with no gap between them. */
+  isJoined?: boolean;
+  /** What `keyExtractor` gives for the open record, whose row is brought into view. */
+  selectedKey?: string;
+  /** When this changes, that row is brought into view again. */
+  revealsOn?: unknown;
 }
 
 export function ListPage<Item>({
@@ -56,29 +72,46 @@ export function ListPage<Item>({
   toolbar,
   gutters: ownGutters,
   scrollsToTopOn,
+  startsAfreshOn,
+  isJoined,
+  selectedKey,
+  revealsOn,
   ...list
 }: ListProps<Item>): ReactElement {
   const styles = useStyles();
   const pane = usePane();
   const gutters = ownGutters ?? pane.gutters;
   const scroller = useRef<FlatList<Item>>(null);
-  useEffect(
-    () => scroller.current?.scrollToOffset({ offset: 0, animated: false }),
-    [scrollsToTopOn],
+  const { keeper, scrollProps, frameProps } = useKeptPlace((offset) =>
+    scroller.current?.scrollToOffset({ offset, animated: false }),
   );
+  useEffect(() => keeper.goToTop(), [keeper, scrollsToTopOn, startsAfreshOn]);
+
+  const index = Array.from(selectedKey === undefined ? [] : (list.data ?? [])).findIndex(
+    (item, place) => list.keyExtractor?.(item, place) === selectedKey,
+  );
+  const key = index < 0 ? undefined : selectedKey;
+  const reveal = useEffectEvent(() => keeper.reveal(key === undefined ? key : { key, index }));
+  useEffect(() => reveal(), [key, revealsOn]);
+
   return (
-    <View style={styles.page}>
+    <View style={styles.page} {...frameProps}>
       <Header {...header} />
       {toolbar && <View style={[styles.toolbar, gutters]}>{toolbar}</View>}
-      <FlatList
-        ref={scroller}
-        contentContainerStyle={[styles.content, styles.rows, gutters]}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        initialNumToRender={14}
-        windowSize={7}
-        {...list}
-      />
+      <KeeperContext value={keeper}>
+        <FlatList
+          key={startsAfreshOn}
+          ref={scroller}
+          contentContainerStyle={[styles.content, isJoined ? styles.joined : styles.rows, gutters]}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          initialNumToRender={14}
+          windowSize={7}
+          CellRendererComponent={KeptRow}
+          {...scrollProps}
+          {...list}
+        />
+      </KeeperContext>
     </View>
   );
 }
@@ -88,5 +121,6 @@ const useStyles = themedStyles((colors) => ({
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.snug, paddingBottom: ROOM_FOR_ADD_BUTTON },
   rows: { gap: space.sm },
+  joined: { gap: 0 },
   toolbar: { gap: space.sm, paddingBottom: space.sm },
 }));

@@ -11,9 +11,11 @@ export interface Pane {
   isBesideList: boolean;
 }
 
+export type PaneSide = 'whole' | 'left' | 'right';
+
 const WIDE_PANE = 700;
 
-export function paneOf(width: number, side: 'whole' | 'left' | 'right' = 'whole'): Pane {
+export function paneOf(width: number, side: PaneSide = 'whole'): Pane {
   const outer = width >= WIDE_PANE ? space.lg : space.md;
   return {
     width,

@@ -21,7 +21,7 @@ export function ArchivableList<Item extends { id: string; archived: boolean }>({
   actions,
   renderRow,
 }: Props<Item>): ReactElement {
-  const { selectedId } = useSelection();
+  const selection = useSelection();
   const archived = records.filter((record) => record.archived);
   return (
     <FoldingList
@@ -29,8 +29,9 @@ export function ArchivableList<Item extends { id: string; archived: boolean }>({
       shown={records.filter((record) => !record.archived)}
       folded={archived}
       foldLabel={t('common.archivedSection', { count: archived.length })}
+      selection={selection}
       ListEmptyComponent={<TabEmptyState tab={tab} />}
-      renderRow={(record) => renderRow(record, record.id === selectedId)}
+      renderRow={(record) => renderRow(record, record.id === selection.selectedId)}
     />
   );
 }

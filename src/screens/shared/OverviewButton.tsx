@@ -2,24 +2,25 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { useWindowLayout } from '@/components/layout/useWindowLayout';
 import { showInTab } from '@/navigation/actions';
 import type { ListTab } from '@/navigation/routes';
+import { useReviewSpan } from '@/navigation/useReviewSpan';
 
 interface Props {
-  tab: ListTab;
+  /** The overview of Values has no path: it only fills a tablet's right pane. */
+  tab: Exclude<ListTab, 'values'>;
   icon: IconName;
   label: string;
 }
 
-/** Beside the list it clears the selection; on a narrow window it opens the overview over the list. */
+/** Brings up the overview as it was left, closing whatever is open over it. */
 export function OverviewButton({ tab, icon, label }: Props): ReactElement {
-  const { isSplit } = useWindowLayout();
+  const [span, showSpan] = useReviewSpan();
   return (
     <IconButton
       icon={icon}
       label={label}
-      onPress={() => (isSplit ? showInTab(tab) : showInTab(tab, { name: 'Overview' }))}
+      onPress={() => (tab === 'habits' ? showSpan(span) : showInTab(tab, { name: 'Overview' }))}
     />
   );
 }

@@ -1,11 +1,13 @@
-import { useRoute } from '@react-navigation/native';
+import { use } from 'react';
 
 import { usePane } from '@/components/layout/pane';
+import { IsOverviewContext } from '@/navigation/OverviewLayer';
 
 import { useBack } from './useBack';
 
 /** The header's Back action for a record or an overview. Beside the list, none is needed. */
 export function usePaneBack(): (() => void) | undefined {
-  const goBack = useBack(useRoute().name !== 'Home');
+  // An overview is mounted while hidden too, so its layer listens for the key.
+  const goBack = useBack(!use(IsOverviewContext));
   return usePane().isBesideList ? undefined : goBack;
 }
