@@ -1,9 +1,11 @@
 import type { DreamEntry } from '@/domain/dreams/entries';
 import { dreamFromForm, type DreamDraft, type DreamForm } from '@/domain/dreams/form';
 import type { Checked } from '@/domain/records/problems';
+import { t } from '@/i18n';
 import { services } from '@/services';
 
 import { simpleCommand } from './command';
+import { offerUndo } from './deletion';
 import { refresh } from './queryClient';
 import { edited, now } from './time';
 
@@ -21,23 +23,23 @@ export function checkDream(
  */
 export interface DraftSession {
   draftId: string;
-  /** Marks when the session began, in the order of `endDrafts` calls. */
+  /** Its turn among all beginnings and endings. */
   began: number;
 }
 
-let clock = 0;
+let lastTurn = 0;
 let allEndedAt = 0;
 const endedAt = new Map<string, number>();
 
-export const beginDraft = (draftId: string): DraftSession => ({ draftId, began: ++clock });
+export const beginDraft = (draftId: string): DraftSession => ({ draftId, began: ++lastTurn });
 
 /** Ends the sessions of one draft, or of all. */
 export function endDrafts(draftId?: string): void {
-  if (draftId === undefined) allEndedAt = ++clock;
-  else endedAt.set(draftId, ++clock);
+  if (draftId === undefined) allEndedAt = ++lastTurn;
+  else endedAt.set(draftId, ++lastTurn);
 }
 
-/** Stores the form as it stands; `undefined` means that it is back to what is saved. */
+/** Stores the edits as they stand; `undefined` means that the form is back to what is saved. */
 export function keepDraft(
   { draftId: id, began }: DraftSession,
   form: DreamDraft['form'] | undefined,
@@ -76,5 +78,9 @@ export function discardDraft(draftId: string): Promise<boolean> {
 }
 
 export function deleteDream(id: string): Promise<boolean> {
-  return endingDraft(id, () => services.repository.remove('dreams', id));
+  return simpleCommand(async () => {
+    const removed = await services.repository.remove('dreams', id);
+    endDrafts(id);
+    await offerUndo(removed, t('dreams.deletedToast'));
+  });
 }

@@ -2,30 +2,33 @@ import { upsertById } from '@/domain/collections';
 import { dateOf } from '@/domain/datetime';
 import type { Checked } from '@/domain/records/problems';
 import type { AlignmentRating, Value } from '@/domain/records/types';
-import { alignmentHistory } from '@/domain/values/alignment';
 import { ratingFromForm, type RatingForm } from '@/domain/values/forms';
+import { withStatus } from '@/domain/values/tasks';
 import { t } from '@/i18n';
 import { services } from '@/services';
 
 import { lookUp, simpleCommand } from './command';
+import { deleteWithUndo, offerUndo } from './deletion';
+import { readRatings } from './queries/values';
 import { refresh } from './queryClient';
 import { findValue } from './selectors';
 import { useJournal } from './store';
 import { edited, now } from './time';
-import { showToast } from './toasts';
+import { dismissToastsAbout, showToast } from './toasts';
 
-async function store(value: Value): Promise<void> {
+async function writeValue(value: Value): Promise<void> {
   const stamped = edited(value);
   await services.repository.save({ values: [stamped] });
   useJournal.setState(({ values }) => ({ values: upsertById(values, [stamped]) }));
 }
 
-export const saveValue = (value: Value): Promise<boolean> => simpleCommand(() => store(value));
+export const saveValue = (value: Value): Promise<boolean> => simpleCommand(() => writeValue(value));
 
 function setArchived(id: string, archived: boolean): Promise<boolean> {
   return simpleCommand(async () => {
     const value = findValue(useJournal.getState(), id);
-    if (value) await store({ ...value, archived });
+    if (value) await writeValue({ ...value, archived });
+    dismissToastsAbout(id);
   });
 }
 
@@ -35,6 +38,7 @@ export async function archiveValue({ id, name }: Value): Promise<boolean> {
   const isStored = await setArchived(id, true);
   if (isStored)
     showToast({
+      about: id,
       message: t('values.archivedToast', { name }),
       actions: [{ label: t('common.undo'), run: () => restoreValue(id) }],
     });
@@ -56,40 +60,51 @@ export function countDependants(valueId: string): Promise<ValueDependants | unde
   }));
 }
 
-export function deleteValue(id: string): Promise<boolean> {
+export type OpenTasksFate = 'drop' | { reassignTo: Value };
+
+/** One change with one Undo. Without a `fate`, a value that has open tasks is refused. */
+export function deleteValue({ id, name }: Value, fate?: OpenTasksFate): Promise<boolean> {
+  const { repository } = services;
   return simpleCommand(async () => {
-    await services.repository.remove('values', id);
-    useJournal.setState(({ values, habits }) => ({
-      values: values.filter((value) => value.id !== id),
-      habits: habits.map((habit) =>
-        habit.valueId === id ? { ...habit, valueId: undefined } : habit,
-      ),
-    }));
-    await Promise.all([refresh('tasks'), refresh('ratings')]);
+    const open = await repository.list('tasks', { where: { valueId: id, status: 'open' } });
+    const tasks =
+      fate &&
+      open.map((task) =>
+        edited(
+          fate === 'drop'
+            ? withStatus(task, 'dropped', now())
+            : { ...task, valueId: fate.reassignTo.id },
+        ),
+      );
+    await offerUndo(
+      await repository.remove('values', id, { tasks }),
+      t('values.deletedToast', { name }),
+    );
   });
 }
 
 export function checkRating(
   form: RatingForm,
-  id: string,
-  valueId: string,
+  rated: Pick<AlignmentRating, 'id' | 'valueId'>,
+  opened: RatingForm,
 ): Checked<AlignmentRating> {
-  return ratingFromForm(form, { id, valueId, date: dateOf(now()) });
+  return ratingFromForm(form, { ...rated, date: dateOf(now()) }, opened);
 }
 
-/** Takes the place of any rating from the same day, and keeps its id so that a merge sees one record. */
+/**
+ * Takes the place of the rating that counts on its day, and keeps its id so that a merge sees one
+ * record. Any other that a merge left on that day stays, with its note.
+ */
 export function saveRating(rating: AlignmentRating): Promise<boolean> {
+  const { repository } = services;
   return simpleCommand(async () => {
-    const sameDay = { valueId: rating.valueId, date: rating.date };
-    const [previous] = alignmentHistory(
-      await services.repository.list('alignmentRatings', { where: sameDay }),
-      services.clock.zone,
-    );
+    const { valueId, date } = rating;
+    const previous = (await readRatings(repository, { valueId, date })).at(-1);
     const replacement = edited({ ...rating, id: previous?.id ?? rating.id }, previous);
-    await services.repository.save(
-      { alignmentRatings: [replacement] },
-      { alignmentRatings: sameDay },
-    );
+    await repository.save({ alignmentRatings: [replacement] });
     await refresh('ratings');
   });
 }
+
+export const deleteRating = (id: string): Promise<boolean> =>
+  deleteWithUndo('alignmentRatings', id, t('values.ratingDeletedToast'));

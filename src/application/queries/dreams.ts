@@ -1,49 +1,39 @@
 import { toIsoDate, type Day, type DayRange } from '@/domain/calendar';
-import { joinDreams, type DreamEntry } from '@/domain/dreams/entries';
+import { indexById } from '@/domain/collections';
+import { headlineOf, summaryOf, type DreamEntry, type DreamSummary } from '@/domain/dreams/entries';
 import type { DreamDraft } from '@/domain/dreams/form';
-import { searchable, type SearchableDream } from '@/domain/dreams/search';
-import type { Repository, Selection } from '@/services/repository/types';
+import type { Where } from '@/services/repository/types';
 
 import { within } from './conditions';
+import { DREAMS_PER_PAGE, readEntries, walkDreams } from './dreamPages';
 import { useStored } from './useStored';
 
-async function readEntries(
-  repository: Repository,
-  selection: Selection<'dreams'>,
-): Promise<DreamEntry[]> {
-  const dreams = await repository.list('dreams', { ...selection, newestBy: ['date', 'createdAt'] });
-  const where = { dreamId: dreams.map(({ id }) => id) };
-  const dreamElements = await repository.list('dreamElements', { where });
-  const dreamEmotions = await repository.list('dreamEmotions', { where });
-  return joinDreams({ dreams, dreamElements, dreamEmotions });
-}
-
-export function useLatestDreams(limit: number): DreamEntry[] | undefined {
+function useSummaries(where: Where<'dreams'>, limit?: number): DreamSummary[] | undefined {
+  const most = limit ?? Infinity;
   return useStored(
-    ['dreams', 'latest', limit],
-    (repository) => readEntries(repository, { limit }),
-    { keepsPrevious: true },
+    ['dreams', 'summaries', where, limit],
+    (repository, signal) =>
+      walkDreams({
+        readPage: (offset) =>
+          readEntries(repository, {
+            where,
+            offset,
+            limit: Math.min(DREAMS_PER_PAGE, most - offset),
+          }),
+        keep: (page) => page.map(summaryOf),
+        limit: most,
+        signal,
+      }),
+    { keepsPrevious: true, isList: true },
   );
 }
 
-/** Every dream. It is read only once someone starts to search or filter. */
-export function useSearchableDreams(enabled: boolean): SearchableDream[] | undefined {
-  return useStored(
-    ['dreams', 'searchable'],
-    async (repository) => (await readEntries(repository, {})).map(searchable),
-    { enabled },
-  );
-}
+export const useLatestDreams = (limit: number): DreamSummary[] | undefined =>
+  useSummaries({}, limit);
 
 /** Without a range, all time. */
-export function useDreamsIn(range: DayRange | undefined): DreamEntry[] | undefined {
-  const where = range && { date: within(range) };
-  return useStored(
-    ['dreams', 'within', range],
-    (repository) => readEntries(repository, { where }),
-    { keepsPrevious: true },
-  );
-}
+export const useDreamsIn = (range: DayRange | undefined): DreamSummary[] | undefined =>
+  useSummaries(range ? { date: within(range) } : {});
 
 /** `null` when there is no such dream. */
 export function useDream(id: string): DreamEntry | null | undefined {
@@ -53,6 +43,10 @@ export function useDream(id: string): DreamEntry | null | undefined {
   );
 }
 
+export function useDreamCount(): number | undefined {
+  return useStored(['dreams', 'count'], (repository) => repository.count('dreams'));
+}
+
 export function useHasDreamOn(day: Day): boolean | undefined {
   return useStored(
     ['dreams', 'on', day],
@@ -60,6 +54,21 @@ export function useHasDreamOn(day: Day): boolean | undefined {
   );
 }
 
-export function useDrafts(): DreamDraft[] | undefined {
-  return useStored(['drafts'], (repository) => repository.list('dreamDrafts'));
+export interface ListedDraft extends DreamDraft {
+  /** It is of a dream that was never saved. */
+  isNew: boolean;
+  headline: string;
+}
+
+export function useDrafts(): ListedDraft[] | undefined {
+  return useStored(['drafts'], async (repository) => {
+    const drafts = await repository.list('dreamDrafts');
+    const where = { id: drafts.map(({ id }) => id) };
+    const dreams = indexById(await repository.list('dreams', { where }));
+    return drafts.map((draft) => ({
+      ...draft,
+      isNew: !dreams.has(draft.id),
+      headline: headlineOf({ title: '', text: '', ...dreams.get(draft.id), ...draft.form }),
+    }));
+  });
 }

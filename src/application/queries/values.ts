@@ -1,34 +1,50 @@
+import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
 import type { Day } from '@/domain/calendar';
 import type { AlignmentRating, Task } from '@/domain/records/types';
-import { alignmentHistory } from '@/domain/values/alignment';
+import { inRatingOrder } from '@/domain/values/alignment';
 import { services } from '@/services';
+import type { Repository, Where } from '@/services/repository/types';
 
 import { upTo } from './conditions';
-import { useStored } from './useStored';
+import { storedQuery, useStored } from './useStored';
 
-export function useAlignmentHistory(valueId: string): AlignmentRating[] | undefined {
-  return useStored(['ratings', 'history', valueId], async (repository) =>
-    alignmentHistory(
-      await repository.list('alignmentRatings', { where: { valueId } }),
-      services.clock.zone,
-    ),
+/** Oldest first. */
+export async function readRatings(
+  repository: Repository,
+  where: Where<'alignmentRatings'>,
+): Promise<AlignmentRating[]> {
+  return inRatingOrder(await repository.list('alignmentRatings', { where }), services.clock.zone);
+}
+
+export function useRatings(valueId: string): AlignmentRating[] | undefined {
+  return useStored(['ratings', 'of', valueId], (repository) =>
+    readRatings(repository, { valueId }),
   );
 }
 
-/** `null` for a value that was never rated. */
-export function useLatestRating(valueId: string): AlignmentRating | null | undefined {
-  return useStored(['ratings', 'latest', valueId], async (repository) => {
+/** `null` for a value with no rating up to today, and `undefined` while it loads. */
+export type LatestRating = AlignmentRating | null | undefined;
+
+function latestRating(valueId: string, today: Day): UseQueryOptions<AlignmentRating | null> {
+  return storedQuery(['ratings', 'latest', valueId, today], async (repository) => {
+    const where = { valueId, date: upTo(today) };
     const [newest] = await repository.list('alignmentRatings', {
-      where: { valueId },
+      where,
       newestBy: ['date'],
       limit: 1,
     });
     if (!newest) return null;
-    const sameDay = await repository.list('alignmentRatings', {
-      where: { valueId, date: newest.date },
-    });
-    return alignmentHistory(sameDay, services.clock.zone)[0];
+    return (await readRatings(repository, { valueId, date: newest.date })).at(-1) ?? null;
   });
+}
+
+export const useLatestRating = (valueId: string, today: Day): LatestRating =>
+  useQuery(latestRating(valueId, today)).data;
+
+export function useLatestRatings(valueIds: readonly string[], today: Day): LatestRating[] {
+  const queries = valueIds.map((valueId) => latestRating(valueId, today));
+  return useQueries({ queries }).map(({ data }) => data);
 }
 
 export function useOpenTasks(): Task[] | undefined {
@@ -52,13 +68,15 @@ export function useDueTasks(today: Day, limit: number): DueTasks | undefined {
       tasks: await repository.list('tasks', { where, newestBy: ['dueDate'], limit }),
       total: await repository.count('tasks', where),
     }),
-    { keepsPrevious: true },
+    { keepsPrevious: true, isList: true },
   );
 }
 
 export function useTasksOf(valueId: string): Task[] | undefined {
-  return useStored(['tasks', 'of', valueId], (repository) =>
-    repository.list('tasks', { where: { valueId } }),
+  return useStored(
+    ['tasks', 'of', valueId],
+    (repository) => repository.list('tasks', { where: { valueId } }),
+    { isList: true },
   );
 }
 

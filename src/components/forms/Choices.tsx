@@ -12,10 +12,9 @@ export interface Option<Value> {
   icon?: IconName;
 }
 
-interface Common<Value> {
+interface Common<Value> extends Pick<Field<unknown>, 'error' | 'attention'> {
   label: string;
   options: readonly Option<Value>[];
-  error?: string;
 }
 
 interface Props<Value> extends Common<Value> {
@@ -28,12 +27,13 @@ function Choices<Value extends string | undefined>({
   label,
   options,
   error,
+  attention,
   role,
   chosen,
   onPick,
 }: Props<Value>): ReactElement {
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error} attention={attention}>
       <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {options.map((option) => {
           const isChosen = chosen.includes(option.value);
@@ -59,6 +59,7 @@ export function OneOf<Value extends string | undefined>({
   label,
   options,
   error,
+  attention,
   value,
   onChange,
 }: Common<Value> & Field<NoInfer<Value>>): ReactElement {
@@ -68,6 +69,7 @@ export function OneOf<Value extends string | undefined>({
       label={label}
       options={options}
       error={error}
+      attention={attention}
       chosen={[value]}
       onPick={onChange}
     />

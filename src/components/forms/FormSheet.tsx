@@ -27,7 +27,7 @@ export function FormSheet({ title, form, onClose, children }: Props): ReactEleme
     </Row>
   );
   return (
-    <Sheet hasFields title={title} onClose={leave} footer={footer}>
+    <Sheet hasCancel title={title} onClose={leave} footer={footer}>
       {children}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import type { PickerProps } from './pickerValue';
 
 export function PickerField(props: PickerProps): ReactElement {
   return (
-    <FieldFrame label={props.label} error={props.error}>
+    <FieldFrame label={props.label} error={props.error} attention={props.attention}>
       <Picker {...props} />
     </FieldFrame>
   );

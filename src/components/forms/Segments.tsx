@@ -58,7 +58,7 @@ export function Segments<Option extends string | number>({
 
 export function SegmentsField<Option extends string | number>(props: Props<Option>): ReactElement {
   return (
-    <FieldFrame label={props.label} error={props.error}>
+    <FieldFrame label={props.label} error={props.error} attention={props.attention}>
       <Segments {...props} />
     </FieldFrame>
   );

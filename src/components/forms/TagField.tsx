@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { allTags, suggestTags, type TagList } from '@/domain/tags';
+import { allTags, suggestTags, withTyping, type TagList } from '@/domain/tags';
 import { isBlank } from '@/domain/text';
 import { t } from '@/i18n';
 
@@ -25,11 +25,10 @@ export function TagField({
   error,
   attention,
 }: Props): ReactElement {
-  const add = (typing: string): void =>
-    onChange({ tags: allTags({ ...value, typing }), typing: '' });
+  const addTyped = (): void => onChange({ tags: allTags(value), typing: '' });
   const suggestions = suggestTags(known, value);
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} error={error} attention={attention}>
       <Row>
         <TextBox
           label={label}
@@ -41,14 +40,14 @@ export function TagField({
           // The browser build knows only this older name.
           blurOnSubmit={false}
           style={styles.box}
-          onChange={(typing) => onChange({ ...value, typing })}
-          onSubmit={() => add(value.typing)}
+          onChange={(typing) => onChange(withTyping(value, typing))}
+          onSubmit={addTyped}
         />
         <IconButton
           icon="add"
           label={t('forms.addTag', { group: label })}
           disabled={isBlank(value.typing)}
-          onPress={() => add(value.typing)}
+          onPress={addTyped}
         />
       </Row>
       {value.tags.length + suggestions.length > 0 && (
@@ -71,7 +70,7 @@ export function TagField({
               icon="add"
               text={tag}
               label={t('forms.suggestion', { tag })}
-              onPress={() => add(tag)}
+              onPress={() => onChange({ tags: [...value.tags, tag], typing: '' })}
             />
           ))}
         </Row>

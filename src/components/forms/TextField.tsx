@@ -6,6 +6,7 @@ import { usePalette } from '@/theme/theme';
 import { FieldFrame } from './FieldFrame';
 import { useInputStyles } from './inputStyles';
 import type { Field } from './useForm';
+import { useIsCovered } from '../common/Coverable';
 import { textStyle } from '../common/Text';
 
 // `maxLength` is left out on purpose: it would silently cut pasted text.
@@ -25,6 +26,7 @@ export function TextBox({
 }: Props): ReactElement {
   const styles = useInputStyles();
   const colors = usePalette();
+  const isCovered = useIsCovered();
   const box = useRef<TextInput>(null);
   useEffect(() => {
     if (attention) box.current?.focus();
@@ -36,6 +38,8 @@ export function TextBox({
       ref={box}
       aria-label={label}
       aria-invalid={Boolean(error)}
+      // Keeps a hardware keyboard's Tab out of a field behind a sheet.
+      editable={!isCovered}
       autoComplete="off"
       importantForAutofill="no"
       multiline={multiline}
@@ -57,7 +61,7 @@ export function TextBox({
 
 export function TextField(props: Props): ReactElement {
   return (
-    <FieldFrame label={props.label} error={props.error}>
+    <FieldFrame label={props.label} error={props.error} attention={props.attention}>
       <TextBox {...props} />
     </FieldFrame>
   );

@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 
+import type { IsoDateTime } from '@/domain/datetime';
 import type { Checked, Problem } from '@/domain/records/problems';
 import { problemText } from '@/i18n/problems';
+
+import { useEdits, type Edits, type Initial } from './useEdits';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** What an input needs to show and change one field. */
 export interface Field<Value> {
@@ -13,9 +17,7 @@ export interface Field<Value> {
   onSubmit?: () => void;
 }
 
-export interface Form<Values> {
-  values: Values;
-  isDirty: boolean;
+export interface Form<Values> extends Pick<Edits<Values>, 'values' | 'edits' | 'isDirty'> {
   field<Name extends keyof Values & string>(name: Name): Field<Values[Name]>;
   submit(): Promise<void>;
   /** True from the moment a save succeeds, before the screen has drawn again. */
@@ -23,9 +25,10 @@ export interface Form<Values> {
 }
 
 interface Options<Values, Valid> {
-  initial: Values;
+  initial: Initial<Values>;
+  /** Edits that were made before the form opened. */
   draft?: Partial<Values>;
-  check(values: Values): Checked<Valid>;
+  check(values: Values, moment: IsoDateTime): Checked<Valid>;
   /** Resolves to whether it was stored. If not, the form stays as it is. */
   save(valid: Valid, values: Values): Promise<boolean>;
   onSaved(valid: Valid): void;
@@ -41,19 +44,17 @@ export function useForm<Values extends object, Valid>({
   save,
   onSaved,
 }: Options<Values, Valid>): Form<Values> {
-  // Only edits are held, so untouched fields follow the stored record if a merge changes it.
-  const [edits, setEdits] = useState<Partial<Values>>(draft ?? {});
+  const { values, edits, isDirty, moment, change } = useEdits(initial, draft);
   const [refusal, setRefusal] = useState<{ count: number; field?: string }>({ count: 0 });
   const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
-
-  const values = { ...initial, ...edits };
-  const { problems } = check(values);
+  const { problems } = check(values, moment);
+  useUnloadGuard(isDirty);
 
   async function submit(): Promise<void> {
     if (phase.current !== 'editing') return;
-    const checked = check(values);
+    const checked = check(values, moment);
     if (checked.problems) {
-      const [field] = Object.keys(checked.problems);
+      const field = Object.keys(values).find((name) => checked.problems[name]);
       setRefusal(({ count }) => ({ count: count + 1, field }));
       return;
     }
@@ -66,7 +67,8 @@ export function useForm<Values extends object, Valid>({
 
   return {
     values,
-    isDirty: JSON.stringify(values) !== JSON.stringify(initial),
+    edits,
+    isDirty,
     submit,
     wasSaved: () => phase.current === 'saved',
     field(name) {
@@ -74,7 +76,7 @@ export function useForm<Values extends object, Valid>({
       const isShown = problem && (refusal.count > 0 || SHOWN_AT_ONCE.includes(problem.kind));
       return {
         value: values[name],
-        onChange: (value) => setEdits((earlier) => ({ ...earlier, [name]: value })),
+        onChange: (value) => change(name, value),
         error: isShown ? problemText(problem) : undefined,
         attention: refusal.field === name ? refusal.count : undefined,
         onSubmit: submit,

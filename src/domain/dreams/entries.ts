@@ -21,12 +21,6 @@ export function joinDreams(
   }));
 }
 
-export const labelsOf = (entry: DreamEntry): string[] => entry.elements.map(({ label }) => label);
-
-export const emotionsOf = (entry: DreamEntry): DreamEmotion['emotion'][] => [
-  ...new Set(entry.emotions.map(({ emotion }) => emotion)),
-];
-
 const HEADLINE_CHARACTERS = 60;
 
 /** The title, or the opening words of a dream that has none. */
@@ -42,4 +36,24 @@ export function headlineOf({ title, text }: Pick<Dream, 'title' | 'text'>): stri
     opening.slice(0, HEADLINE_CHARACTERS).join('') +
     (opening.length > HEADLINE_CHARACTERS ? '…' : '')
   );
+}
+
+/** What lists and insights need of a dream. It leaves out the text, so thousands stay small. */
+export interface DreamSummary extends Pick<Dream, 'id' | 'date' | 'lucid' | 'recurring'> {
+  headline: string;
+  labels: string[];
+  emotions: DreamEmotion['emotion'][];
+}
+
+export function summaryOf({ dream, elements, emotions }: DreamEntry): DreamSummary {
+  const { id, date, lucid, recurring } = dream;
+  return {
+    id,
+    date,
+    lucid,
+    recurring,
+    headline: headlineOf(dream),
+    labels: elements.map(({ label }) => label),
+    emotions: [...new Set(emotions.map(({ emotion }) => emotion))],
+  };
 }

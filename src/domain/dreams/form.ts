@@ -1,5 +1,6 @@
 import type { IsoDate } from '../calendar';
-import type { IsoDateTime } from '../datetime';
+import { dateOf, type IsoDateTime } from '../datetime';
+import { longTextProblems } from '../editorLimits';
 import { check, type Checked, type FieldProblems } from '../records/problems';
 import { dreamElementSchema, dreamSchema } from '../records/schemas';
 import type { DreamElement, DreamEmotion } from '../records/types';
@@ -19,14 +20,11 @@ export type DreamForm = Record<ElementKind, TagList> & {
   reflection: string;
 };
 
-/** An unsaved form. Its id is the dream's, or `NEW_DREAM_DRAFT`. */
+/** The unsaved edits of a dream, under the dream's id. A new dream's also hold its date. */
 export interface DreamDraft {
   id: string;
-  form: DreamForm;
+  form: Partial<DreamForm>;
 }
-
-/** No dream can have an empty id. */
-export const NEW_DREAM_DRAFT = '';
 
 export function dreamToForm(entry: DreamEntry | undefined, today: IsoDate): DreamForm {
   const { dream, elements = [], emotions = [] } = entry ?? {};
@@ -37,9 +35,9 @@ export function dreamToForm(entry: DreamEntry | undefined, today: IsoDate): Drea
     typing: '',
   });
   return {
-    date: dream?.date ?? today,
     title: dream?.title ?? '',
     text: dream?.text ?? '',
+    date: dream?.date ?? today,
     person: tagsOf('person'),
     place: tagsOf('place'),
     object: tagsOf('object'),
@@ -71,7 +69,13 @@ export function dreamFromForm(
     title: form.title.trim(),
     reflection: unlessBlank(form.reflection),
   });
-  const problems: FieldProblems = { ...dream.problems };
+  // A stored date can lie ahead after a flight west, and must not block other edits.
+  const isAhead = form.date > dateOf(now) && form.date !== stored?.dream.date;
+  const problems: FieldProblems = {
+    ...(isAhead && { date: { kind: 'future' } }),
+    ...longTextProblems(['reflection'], form, stored?.dream),
+    ...dream.problems,
+  };
 
   const elements: DreamElement[] = [];
   for (const kind of ELEMENT_KINDS) {

@@ -1,5 +1,5 @@
 import { tally, wholePercent, type Tally } from '../collections';
-import { emotionsOf, labelsOf, type DreamEntry } from './entries';
+import type { DreamSummary } from './entries';
 import type { Emotion } from '../records/vocabulary';
 
 export const MIN_DREAMS_FOR_INSIGHTS = 3;
@@ -13,23 +13,23 @@ export interface DreamInsights {
   recurringPercent: number;
 }
 
-const topElements = (entries: readonly DreamEntry[]): Tally[] =>
-  tally(entries.map(labelsOf)).slice(0, TOP_ELEMENTS);
+const topElements = (dreams: readonly DreamSummary[]): Tally[] =>
+  tally(dreams.map(({ labels }) => labels)).slice(0, TOP_ELEMENTS);
 
 /** `null` when there are too few dreams to show a pattern. */
-export function dreamInsights(entries: readonly DreamEntry[]): DreamInsights | null {
-  if (entries.length < MIN_DREAMS_FOR_INSIGHTS) return null;
+export function dreamInsights(dreams: readonly DreamSummary[]): DreamInsights | null {
+  if (dreams.length < MIN_DREAMS_FOR_INSIGHTS) return null;
   const share = (flag: 'lucid' | 'recurring'): number =>
-    wholePercent(entries.filter(({ dream }) => dream[flag]).length, entries.length);
+    wholePercent(dreams.filter((dream) => dream[flag]).length, dreams.length);
   return {
-    dreams: entries.length,
-    elements: topElements(entries),
-    emotions: tally(entries.map(emotionsOf)),
+    dreams: dreams.length,
+    elements: topElements(dreams),
+    emotions: tally(dreams.map(({ emotions }) => emotions)),
     lucidPercent: share('lucid'),
     recurringPercent: share('recurring'),
   };
 }
 
-export function elementsSeenWith(entries: readonly DreamEntry[], emotion: Emotion): Tally[] {
-  return topElements(entries.filter((entry) => emotionsOf(entry).includes(emotion)));
+export function elementsSeenWith(dreams: readonly DreamSummary[], emotion: Emotion): Tally[] {
+  return topElements(dreams.filter(({ emotions }) => emotions.includes(emotion)));
 }

@@ -1,8 +1,9 @@
 import type { Emotion } from '../records/vocabulary';
 import { fold } from '../text';
-import { emotionsOf, labelsOf, type DreamEntry } from './entries';
+import { summaryOf, type DreamEntry, type DreamSummary } from './entries';
 
-export interface SearchableDream extends DreamEntry {
+export interface SearchableDream {
+  summary: DreamSummary;
   /** Folded once, so that a keystroke only has to scan. */
   foldedWords: string;
 }
@@ -14,19 +15,23 @@ export interface DreamFilter {
 }
 
 export function searchable(entry: DreamEntry): SearchableDream {
-  return { ...entry, foldedWords: fold(`${entry.dream.title}\n${entry.dream.text}`) };
+  // A typed word holds no space, so each of the dream's words is needed only once.
+  const words = new Set(`${entry.dream.title} ${entry.dream.text}`.split(' '));
+  return { summary: summaryOf(entry), foldedWords: fold([...words].join(' ')) };
 }
 
 /** Keeps the dreams that hold every typed word, the tag and the emotion. */
 export function filterDreams(
   dreams: readonly SearchableDream[],
   { words, tag, emotion }: DreamFilter,
-): SearchableDream[] {
+): DreamSummary[] {
   const terms = fold(words).split(/\s+/).filter(Boolean);
-  return dreams.filter(
-    (entry) =>
-      terms.every((term) => entry.foldedWords.includes(term)) &&
-      (!tag || labelsOf(entry).includes(tag)) &&
-      (!emotion || emotionsOf(entry).includes(emotion)),
-  );
+  return dreams
+    .filter(
+      ({ summary, foldedWords }) =>
+        (!tag || summary.labels.includes(tag)) &&
+        (!emotion || summary.emotions.includes(emotion)) &&
+        terms.every((term) => foldedWords.includes(term)),
+    )
+    .map(({ summary }) => summary);
 }

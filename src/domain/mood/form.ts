@@ -10,6 +10,7 @@ import {
   type IsoDateTime,
   type Zone,
 } from '../datetime';
+import { triggerProblems, withProblems } from '../editorLimits';
 import { check, type Checked } from '../records/problems';
 import { moodEntrySchema } from '../records/schemas';
 import type { MoodEntry } from '../records/types';
@@ -26,8 +27,8 @@ export interface MoodForm {
   time: ClockTime;
 }
 
-export function moodToForm(entry: MoodEntry | undefined, openedAt: IsoDateTime): MoodForm {
-  const timestamp = entry?.timestamp ?? openedAt;
+export function moodToForm(entry: MoodEntry | undefined, begunAt: IsoDateTime): MoodForm {
+  const timestamp = entry?.timestamp ?? begunAt;
   return {
     level: entry?.level,
     emotions: entry?.emotions ?? [],
@@ -42,11 +43,12 @@ export interface MoodContext {
   id: string;
   now: IsoDateTime;
   zone: Zone;
-  /** The timestamp that the form opened with. */
-  original: IsoDateTime;
+  stored: MoodEntry | undefined;
+  /** When a new entry was begun. */
+  begunAt: IsoDateTime;
 }
 
-function timestampFor({ date, time }: MoodForm, { original, zone }: MoodContext): IsoDateTime {
+function timestampFor({ date, time }: MoodForm, original: IsoDateTime, zone: Zone): IsoDateTime {
   if (date !== dateOf(original)) return stampShowing(date, time, zone);
   // A new time on the same day still means the place where the entry was written.
   return time === timeOf(original) ? original : stampShowing(date, time, zoneOf(original, zone));
@@ -56,16 +58,22 @@ export function moodFromForm(form: MoodForm, context: MoodContext): Checked<Mood
   if (!isIsoDate(form.date)) return { problems: { date: { kind: 'date' } } };
   if (!isClockTime(form.time)) return { problems: { time: { kind: 'time' } } };
 
-  const { id, now, zone, original } = context;
-  const timestamp = timestampFor(form, context);
+  const { id, now, zone, stored, begunAt } = context;
+  const original = stored?.timestamp ?? begunAt;
+  const timestamp = timestampFor(form, original, zone);
   if (timestamp !== original && instantOf(timestamp, zone) > instantOf(now, zone)) {
     return { problems: { [form.date > dateOf(now) ? 'date' : 'time']: { kind: 'future' } } };
   }
-  return check(moodEntrySchema, {
-    ...form,
-    id,
-    timestamp,
-    triggers: allTags(form.triggers),
-    note: unlessBlank(form.note),
-  });
+  const triggers = allTags(form.triggers);
+  return withProblems(
+    check(moodEntrySchema, {
+      ...stored,
+      ...form,
+      id,
+      timestamp,
+      triggers,
+      note: unlessBlank(form.note),
+    }),
+    triggerProblems(triggers, stored?.triggers),
+  );
 }

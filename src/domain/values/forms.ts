@@ -1,4 +1,5 @@
 import type { IsoDate } from '../calendar';
+import { longTextProblems, withProblems } from '../editorLimits';
 import { check, type Checked } from '../records/problems';
 import { alignmentRatingSchema, taskSchema, valueSchema } from '../records/schemas';
 import type { AlignmentRating, Task, Value } from '../records/types';
@@ -18,7 +19,7 @@ export function valueFromForm(
   id: string,
   stored: Value | undefined,
 ): Checked<Value> {
-  return check(valueSchema, {
+  const value = check(valueSchema, {
     id,
     archived: false,
     ...stored,
@@ -26,6 +27,7 @@ export function valueFromForm(
     name: form.name.trim(),
     description: unlessBlank(form.description),
   });
+  return withProblems(value, longTextProblems(['description'], form, stored));
 }
 
 export interface TaskForm {
@@ -43,7 +45,7 @@ export function taskToForm(task: Partial<Task>): TaskForm {
 }
 
 export function taskFromForm(form: TaskForm, id: string, stored: Task | undefined): Checked<Task> {
-  return check(taskSchema, {
+  const task = check(taskSchema, {
     id,
     status: 'open',
     ...stored,
@@ -53,6 +55,10 @@ export function taskFromForm(form: TaskForm, id: string, stored: Task | undefine
     obstacle: unlessBlank(form.obstacle),
     willingness: unlessBlank(form.willingness),
   });
+  return withProblems(
+    task,
+    longTextProblems(['actionNote', 'obstacle', 'willingness'], form, stored),
+  );
 }
 
 export interface RatingForm {
@@ -63,10 +69,12 @@ export interface RatingForm {
 export function ratingFromForm(
   form: RatingForm,
   rated: Pick<AlignmentRating, 'id' | 'valueId' | 'date'>,
+  opened: RatingForm,
 ): Checked<AlignmentRating> {
-  return check(alignmentRatingSchema, {
+  const rating = check(alignmentRatingSchema, {
     ...rated,
     score: form.score,
     note: unlessBlank(form.note),
   });
+  return withProblems(rating, longTextProblems(['note'], form, opened));
 }

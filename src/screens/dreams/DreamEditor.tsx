@@ -1,89 +1,42 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { checkDream, discardDraft, saveDream } from '@/application/dreams';
-import { useRecordId } from '@/application/ids';
-import { useDrafts } from '@/application/queries/dreams';
-import { now } from '@/application/time';
-import { Note } from '@/components/common/Note';
-import { PickerField } from '@/components/forms/PickerField';
-import { SegmentsField } from '@/components/forms/Segments';
-import { TagField } from '@/components/forms/TagField';
-import { TextField } from '@/components/forms/TextField';
-import { Toggle } from '@/components/forms/Toggle';
-import { useForm } from '@/components/forms/useForm';
-import { dateOf } from '@/domain/datetime';
+import { useDrafts, type ListedDraft } from '@/application/queries/dreams';
 import type { DreamEntry } from '@/domain/dreams/entries';
-import { dreamToForm, NEW_DREAM_DRAFT, type DreamForm } from '@/domain/dreams/form';
-import { ELEMENT_KINDS, ONE_TO_FIVE } from '@/domain/records/vocabulary';
-import { t } from '@/i18n';
-import { showRecord } from '@/navigation/actions';
-import { EditorPage } from '@/screens/shared/EditorPage';
 
-import { EmotionsField } from './components/EmotionsField';
-import { useAutosave } from './useAutosave';
+import { DreamFields } from './components/DreamFields';
+import { useDreamForm } from './useDreamForm';
+import { isRequested, newDreamRequests } from './writeDream';
 
 interface Props {
-  entry: DreamEntry | undefined;
-  draftId: string;
-  storedDraft: DreamForm | undefined;
+  drafts: ListedDraft[];
 }
 
-function DreamFields({ entry, draftId, storedDraft }: Props): ReactElement {
-  const id = useRecordId(entry?.dream.id);
-  const [opened] = useState(() => ({ on: dateOf(now()), draft: storedDraft }));
-  const form = useForm({
-    initial: dreamToForm(entry, opened.on),
-    draft: opened.draft,
-    check: (values) => checkDream(values, id, entry),
-    save: (dream) => saveDream(dream, draftId),
-    onSaved: () => showRecord('dreams', id),
-  });
-  useAutosave(draftId, form);
-
+function StoredDream({ drafts, entry }: Props & { entry: DreamEntry }): ReactElement {
   return (
-    <EditorPage
-      title={t(entry ? 'dreams.editTitle' : 'dreams.newTitle')}
-      form={form}
-      onDiscard={() => discardDraft(draftId)}
-    >
-      {opened.draft && <Note text={t('dreams.draftRestored')} />}
-      <TextField label={t('dreams.title')} {...form.field('title')} />
-      <TextField
-        multiline
-        label={t('dreams.text')}
-        style={styles.narrative}
-        {...form.field('text')}
-      />
-      <PickerField mode="date" label={t('dates.date')} {...form.field('date')} />
-      {ELEMENT_KINDS.map((kind) => (
-        <TagField key={kind} label={t(`dreams.kinds.${kind}`)} {...form.field(kind)} />
-      ))}
-      <EmotionsField {...form.field('intensities')} />
-      <SegmentsField
-        label={t('dreams.vividness')}
-        options={ONE_TO_FIVE}
-        labelOf={String}
-        {...form.field('vividness')}
-      />
-      <Toggle label={t('dreams.lucid')} {...form.field('lucid')} />
-      <Toggle label={t('dreams.recurring')} {...form.field('recurring')} />
-      <TextField multiline label={t('dreams.reflection')} {...form.field('reflection')} />
-    </EditorPage>
+    <DreamFields {...useDreamForm(entry, () => drafts.find(({ id }) => id === entry.dream.id))} />
   );
+}
+
+/** When another new dream is asked for, this one is left as a draft and makes way. */
+function NewDream({ drafts, onMakeWay }: Props & { onMakeWay(): void }): ReactElement {
+  const editing = useDreamForm(undefined, () =>
+    drafts.findLast(({ id, isNew, form }) => isNew && isRequested(id, form.date)),
+  );
+  const onRequest = useEffectEvent(async () => {
+    if (isRequested(editing.draftId, editing.form.values.date)) return;
+    if (await editing.saveDraftNow()) onMakeWay();
+  });
+  useEffect(() => newDreamRequests.subscribe(() => onRequest()), []);
+  return <DreamFields {...editing} />;
 }
 
 export function DreamEditor({ entry }: { entry?: DreamEntry }): ReactElement | null {
-  const draftId = entry?.dream.id ?? NEW_DREAM_DRAFT;
   const drafts = useDrafts();
+  const [dreamsBegun, setDreamsBegun] = useState(1);
   if (!drafts) return null;
-  return (
-    <DreamFields
-      entry={entry}
-      draftId={draftId}
-      storedDraft={drafts.find(({ id }) => id === draftId)?.form}
-    />
+  return entry ? (
+    <StoredDream drafts={drafts} entry={entry} />
+  ) : (
+    <NewDream key={dreamsBegun} drafts={drafts} onMakeWay={() => setDreamsBegun(dreamsBegun + 1)} />
   );
 }
-
-const styles = StyleSheet.create({ narrative: { minHeight: 180 } });

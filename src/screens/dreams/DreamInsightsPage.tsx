@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useDreamsIn } from '@/application/queries/dreams';
+import { useDreamCount, useDreamsIn } from '@/application/queries/dreams';
 import { useJournal } from '@/application/store';
 import { MeterRow } from '@/components/charts/MeterRow';
 import { Card } from '@/components/common/Card';
@@ -12,7 +12,7 @@ import { Segments } from '@/components/forms/Segments';
 import { Page } from '@/components/layout/Page';
 import { lastDays } from '@/domain/calendar';
 import type { Tally } from '@/domain/collections';
-import type { DreamEntry } from '@/domain/dreams/entries';
+import type { DreamSummary } from '@/domain/dreams/entries';
 import { dreamInsights, elementsSeenWith, MIN_DREAMS_FOR_INSIGHTS } from '@/domain/dreams/insights';
 import type { Emotion } from '@/domain/records/vocabulary';
 import { t } from '@/i18n';
@@ -20,7 +20,7 @@ import { emotionName, emotionOptions } from '@/screens/shared/emotions';
 import { usePaneBack } from '@/screens/shared/usePaneBack';
 
 const WINDOWS = ['month', 'quarter', 'all'] as const;
-const DAYS_IN = { month: 30, quarter: 90 };
+const DAYS_IN = { month: 30, quarter: 90, all: undefined };
 
 function Ranking({
   tallies,
@@ -47,16 +47,29 @@ function Ranking({
   );
 }
 
-function Patterns({ entries }: { entries: DreamEntry[] }): ReactElement {
+/** When the journal has enough dreams and only the span lacks them, it says so. */
+function TooFew({ days, found }: { days: number | undefined; found: number }): ReactElement | null {
+  const total = useDreamCount();
+  const minimum = MIN_DREAMS_FOR_INSIGHTS;
+  // All time can only lack what the journal has while it is still being read.
+  if (total === undefined || (!days && total >= minimum)) return null;
+  const body =
+    days && total >= minimum
+      ? t('insights.tooFewInSpan', { minimum, days, total, found })
+      : t('insights.tooFew', { minimum });
+  return <EmptyState icon="stats-chart" body={body} />;
+}
+
+function Patterns({
+  dreams,
+  days,
+}: {
+  dreams: DreamSummary[];
+  days: number | undefined;
+}): ReactElement {
   const [picked, setPicked] = useState<Emotion>();
-  const insights = dreamInsights(entries);
-  if (!insights)
-    return (
-      <EmptyState
-        icon="stats-chart"
-        body={t('insights.tooFew', { minimum: MIN_DREAMS_FOR_INSIGHTS })}
-      />
-    );
+  const insights = dreamInsights(dreams);
+  if (!insights) return <TooFew days={days} found={dreams.length} />;
 
   const felt = insights.emotions.map(({ label }) => label);
   const emotion = picked && felt.includes(picked) ? picked : felt[0];
@@ -100,7 +113,7 @@ function Patterns({ entries }: { entries: DreamEntry[] }): ReactElement {
           />
           <Ranking
             testIDPrefix="seen-with"
-            tallies={elementsSeenWith(entries, emotion)}
+            tallies={elementsSeenWith(dreams, emotion)}
             whenEmpty={t('insights.noElements')}
           />
         </Card>
@@ -112,7 +125,8 @@ function Patterns({ entries }: { entries: DreamEntry[] }): ReactElement {
 export function DreamInsightsPage(): ReactElement {
   const today = useJournal((state) => state.today);
   const [shown, setShown] = useState<(typeof WINDOWS)[number]>('month');
-  const entries = useDreamsIn(shown === 'all' ? undefined : lastDays(DAYS_IN[shown], today));
+  const days = DAYS_IN[shown];
+  const dreams = useDreamsIn(days ? lastDays(days, today) : undefined);
   return (
     <Page header={{ title: t('insights.title'), onBack: usePaneBack() }}>
       <Segments
@@ -122,7 +136,7 @@ export function DreamInsightsPage(): ReactElement {
         value={shown}
         onChange={setShown}
       />
-      {entries && <Patterns entries={entries} />}
+      {dreams && <Patterns dreams={dreams} days={days} />}
     </Page>
   );
 }

@@ -11,32 +11,36 @@ import { TabEmptyState } from '@/screens/shared/TabEmptyState';
 import { DraftLinks } from './components/DraftLinks';
 import { DreamRow } from './components/DreamRow';
 import { DreamSearch } from './components/DreamSearch';
+import { SearchProgress } from './components/SearchProgress';
 import { useDreamList } from './useDreamList';
 
 export function DreamList(): ReactElement {
-  const { entries, hasDreams, filter, changeFilter, prepareSearch, readMore } = useDreamList();
-  const { selectedId } = useSelection();
+  const { selectedId, topRoute } = useSelection();
+  const { dreams, hasDreams, filter, changeFilter, readMore } = useDreamList(selectedId);
   const empty = hasDreams ? (
     <EmptyState icon="search" body={t('dreams.noMatches')} />
   ) : (
     <TabEmptyState tab="dreams" />
   );
   const actions = hasDreams && (
-    <OverviewButton tab="dreams" icon="stats-chart" label={t('insights.title')} />
+    <>
+      <SearchProgress />
+      <OverviewButton tab="dreams" icon="stats-chart" label={t('insights.title')} />
+    </>
   );
   return (
     <ListPage
       header={{ title: t('tabs.dreams'), icon: TAB_ICONS.dreams, actions }}
-      toolbar={
-        hasDreams && <DreamSearch filter={filter} onChange={changeFilter} onFocus={prepareSearch} />
-      }
+      toolbar={hasDreams && <DreamSearch filter={filter} onChange={changeFilter} />}
       scrollsToTopOn={filter}
-      data={entries}
-      keyExtractor={({ dream }) => dream.id}
-      renderItem={({ item }) => <DreamRow entry={item} isSelected={item.dream.id === selectedId} />}
+      selectedKey={selectedId}
+      revealsOn={topRoute}
+      data={dreams}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <DreamRow dream={item} isSelected={item.id === selectedId} />}
       onEndReached={readMore}
       ListHeaderComponent={DraftLinks}
-      ListEmptyComponent={entries && empty}
+      ListEmptyComponent={dreams && empty}
     />
   );
 }

@@ -64,12 +64,15 @@ function DailyAverages({
 export function MoodHistory(): ReactElement {
   const today = useJournal((state) => state.today);
   const [size, setSize] = useState<(typeof WINDOWS)[number]>('weekly');
-  const [daysBack, setDaysBack] = useState(0);
+  // The latest window follows today. One paged back to keeps its dates when the day changes.
+  const [pagedTo, setPagedTo] = useState<Day>();
+  const last = Math.min(pagedTo ?? today, today);
   const days = DAYS_IN[size];
-  const shown = useMoodWindow(lastDays(days, today - daysBack));
+  const shown = useMoodWindow(lastDays(days, last));
+  const pageTo = (day: Day): void => setPagedTo(day < today ? day : undefined);
   const paging = {
-    onEarlier: shown?.hasEarlier ? () => setDaysBack(daysBack + days) : undefined,
-    onLater: daysBack > 0 ? () => setDaysBack(Math.max(0, daysBack - days)) : undefined,
+    onEarlier: shown?.hasEarlier ? () => pageTo(last - days) : undefined,
+    onLater: last < today ? () => pageTo(last + days) : undefined,
   };
 
   return (

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRecordId } from '@/application/ids';
 import { checkMood, saveMood } from '@/application/mood';
 import { useKnownTriggers } from '@/application/queries/mood';
-import { now } from '@/application/time';
 import { showToast } from '@/application/toasts';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Stack';
@@ -16,7 +15,7 @@ import { TextField } from '@/components/forms/TextField';
 import { useForm } from '@/components/forms/useForm';
 import { present } from '@/components/overlays/overlays';
 import { toggled } from '@/domain/collections';
-import { moodToForm } from '@/domain/mood/form';
+import { moodToForm, type MoodForm } from '@/domain/mood/form';
 import type { MoodEntry } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { emotionOptions } from '@/screens/shared/emotions';
@@ -34,11 +33,10 @@ interface Props {
 
 function MoodLogSheet({ entry, level, onClose }: Props): ReactElement {
   const id = useRecordId(entry?.id);
-  const [openedAt] = useState(now);
-  const form = useForm({
-    initial: moodToForm(entry, openedAt),
+  const form = useForm<MoodForm, MoodEntry>({
+    initial: (moment) => moodToForm(entry, moment),
     draft: level === undefined ? undefined : { level },
-    check: (values) => checkMood(values, id, entry?.timestamp ?? openedAt),
+    check: (values, begunAt) => checkMood(values, { id, stored: entry, begunAt }),
     save: (mood) => saveMood(mood, entry),
     onSaved() {
       onClose();

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -6,6 +5,7 @@ import { confirmDiscard } from '@/components/forms/confirmDiscard';
 import type { Form } from '@/components/forms/useForm';
 import { Page } from '@/components/layout/Page';
 import { t } from '@/i18n';
+import { useLeaveGuard } from '@/navigation/leaveGuard';
 
 import { useBack } from './useBack';
 
@@ -19,14 +19,11 @@ interface Props {
 
 /** Save sits in the header, where no keyboard can cover it. Every way out asks about changes first. */
 export function EditorPage({ title, form, onDiscard, children }: Props): ReactElement {
-  const navigation = useNavigation();
   const onBack = useBack();
-
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    const mayLeave =
-      form.wasSaved() || ((await confirmDiscard()) && (await (onDiscard?.() ?? true)));
-    if (mayLeave) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(
+    form.isDirty,
+    async () => form.wasSaved() || ((await confirmDiscard()) && (await (onDiscard?.() ?? true))),
+  );
 
   return (
     <Page

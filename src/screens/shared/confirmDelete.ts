@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 
 export function confirmDelete(
   title: string,
-  body: string = t('common.cannotUndo'),
+  body: string = t('forms.deleteBody'),
 ): Promise<boolean> {
   return confirm({ title, body }, t('common.delete'));
 }

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useRecordId } from '@/application/ids';
 import { useJournal } from '@/application/store';
-import { saveTask, setTaskStatus } from '@/application/tasks';
+import { deleteTask, setTaskStatus } from '@/application/tasks';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Note } from '@/components/common/Note';
@@ -11,18 +10,22 @@ import { OneOf } from '@/components/forms/Choices';
 import { PickerField } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import { Toggle } from '@/components/forms/Toggle';
-import { useForm } from '@/components/forms/useForm';
 import { Page } from '@/components/layout/Page';
 import { toIsoDate } from '@/domain/calendar';
 import type { Task } from '@/domain/records/types';
-import { taskFromForm, taskToForm } from '@/domain/values/forms';
 import { isOpen } from '@/domain/values/tasks';
 import { t } from '@/i18n';
-import { showRecord } from '@/navigation/actions';
 import { addRecord } from '@/navigation/add/addActions';
+import { confirmDelete } from '@/screens/shared/confirmDelete';
 import { EditorPage } from '@/screens/shared/EditorPage';
 import { usePaneBack } from '@/screens/shared/usePaneBack';
 import { useValueOptions } from '@/screens/shared/useValueOptions';
+
+import { useTaskForm } from './useTaskForm';
+
+async function askToDelete(task: Task): Promise<void> {
+  if (await confirmDelete(t('tasks.deleteTitle'))) await deleteTask(task);
+}
 
 function StatusActions({ task }: { task: Task }): ReactElement {
   const changes = isOpen(task) ? (['done', 'dropped'] as const) : (['open'] as const);
@@ -34,7 +37,7 @@ function StatusActions({ task }: { task: Task }): ReactElement {
             key={status}
             kind="secondary"
             label={t(`tasks.change.${status}`)}
-            onPress={() => setTaskStatus(task, status)}
+            onPress={() => setTaskStatus(task.id, status)}
           />
         ))}
       </Row>
@@ -43,29 +46,16 @@ function StatusActions({ task }: { task: Task }): ReactElement {
 }
 
 export function TaskEditor({ task, valueId }: { task?: Task; valueId?: string }): ReactElement {
-  const id = useRecordId(task?.id);
   const today = useJournal((state) => state.today);
-  const options = useValueOptions(task?.valueId ?? valueId);
-  const form = useForm({
-    initial: taskToForm(
-      task ?? { valueId: valueId ?? (options.length === 1 ? options[0]?.value : undefined) },
-    ),
-    // The chosen value may have been deleted while the form was open.
-    check: (values) =>
-      taskFromForm(
-        { ...values, valueId: options.find(({ value }) => value === values.valueId)?.value },
-        id,
-        task,
-      ),
-    save: saveTask,
-    onSaved: (saved) => showRecord('values', saved.valueId),
-  });
+  const form = useTaskForm(task, valueId);
+  const options = useValueOptions(task?.valueId, form.values.valueId);
   const due = form.field('dueDate');
 
   return (
     <EditorPage title={t(task ? 'tasks.editTitle' : 'tasks.newTitle')} form={form}>
       {task && <StatusActions task={task} />}
       <TextField label={t('tasks.title')} autoFocus={!task} {...form.field('title')} />
+      {options.length === 0 && <Note text={t('tasks.needsValueBody')} />}
       <OneOf label={t('tasks.value')} options={options} {...form.field('valueId')} />
       <Toggle
         label={t('tasks.hasDueDate')}
@@ -78,6 +68,14 @@ export function TaskEditor({ task, valueId }: { task?: Task; valueId?: string })
       <TextField multiline label={t('tasks.actionNote')} {...form.field('actionNote')} />
       <TextField multiline label={t('tasks.obstacle')} {...form.field('obstacle')} />
       <TextField multiline label={t('tasks.willingness')} {...form.field('willingness')} />
+      {task && (
+        <Button
+          kind="plain"
+          icon="trash"
+          label={t('common.delete')}
+          onPress={() => askToDelete(task)}
+        />
+      )}
     </EditorPage>
   );
 }
@@ -97,5 +95,9 @@ function NeedsValue(): ReactElement {
 }
 
 export function NewTaskEditor({ valueId }: { valueId: string | undefined }): ReactElement {
-  return useValueOptions(valueId).length === 0 ? <NeedsValue /> : <TaskEditor valueId={valueId} />;
+  const hasValues = useValueOptions(valueId).length > 0;
+  // Once the form is open it stays, with what was typed, whatever becomes of the values beside it.
+  const [wasOpened, setOpened] = useState(hasValues);
+  if (hasValues && !wasOpened) setOpened(true);
+  return wasOpened ? <TaskEditor valueId={valueId} /> : <NeedsValue />;
 }

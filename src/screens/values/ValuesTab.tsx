@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { useTask } from '@/application/queries/values';
 import { findValue } from '@/application/selectors';
 import { useJournal } from '@/application/store';
-import { EmptyState } from '@/components/common/EmptyState';
 import type { Value } from '@/domain/records/types';
-import { t } from '@/i18n';
 import { ListTabStack } from '@/navigation/ListTabStack';
 import type { PaneProps } from '@/navigation/routes';
 import { ArchivableList } from '@/screens/shared/ArchivableList';
 import { IfPresent } from '@/screens/shared/IfPresent';
 
 import { ValueRow } from './components/ValueRow';
-import { NewTaskEditor, TaskEditor } from './TaskEditor';
+import { EditTask } from './EditTask';
+import { NewTaskEditor } from './TaskEditor';
 import { ValueDetail } from './ValueDetail';
 import { ValueEditor } from './ValueEditor';
+import { ValuesOverview } from './ValuesOverview';
 
 const useValue = (id: string): Value | null => useJournal((state) => findValue(state, id) ?? null);
 
@@ -27,10 +26,6 @@ function List(): ReactElement {
       renderRow={(value, isSelected) => <ValueRow value={value} isSelected={isSelected} />}
     />
   );
-}
-
-function Overview(): ReactElement {
-  return <EmptyState icon="compass-outline" body={t('values.placeholder')} />;
 }
 
 function Detail({ route }: PaneProps<'Detail'>): ReactElement {
@@ -57,18 +52,12 @@ function NewTask({ route }: PaneProps<'NewTask'>): ReactElement {
   return <NewTaskEditor valueId={route.params?.valueId} />;
 }
 
-function EditTask({ route }: PaneProps<'EditTask'>): ReactElement {
-  return (
-    <IfPresent record={useTask(route.params.id)}>{(task) => <TaskEditor task={task} />}</IfPresent>
-  );
-}
-
 export function ValuesTab(): ReactElement {
   return (
     <ListTabStack
       tab="values"
       List={List}
-      Overview={Overview}
+      Overview={ValuesOverview}
       screens={{ Detail, Edit, New, NewTask, EditTask }}
     />
   );

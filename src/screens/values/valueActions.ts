@@ -1,6 +1,12 @@
 import { useJournal } from '@/application/store';
-import { dropOpenTasks, reassignOpenTasks } from '@/application/tasks';
-import { archiveValue, countDependants, deleteValue, restoreValue } from '@/application/values';
+import {
+  archiveValue,
+  countDependants,
+  deleteValue,
+  restoreValue,
+  type OpenTasksFate,
+  type ValueDependants,
+} from '@/application/values';
 import { ask, type Choice } from '@/components/overlays/ask';
 import type { MenuAction } from '@/components/overlays/menu';
 import type { Value } from '@/domain/records/types';
@@ -11,42 +17,52 @@ import { archiveOrRestoreAction, deleteAction } from '@/screens/shared/menuActio
 type Step = () => Promise<unknown>;
 
 async function archive(value: Value): Promise<void> {
-  if (await archiveValue(value)) closeRecord('values', value.id);
+  if (await closeRecord('values', value.id)) await archiveValue(value);
 }
 
-/** Resolves to whether the open tasks are now out of the way. */
-async function askAboutOpenTasks({ id, name }: Value, count: number): Promise<boolean> {
+function askAboutOpenTasks({ id, name }: Value, count: number): Promise<OpenTasksFate | undefined> {
   const others = useJournal.getState().values.filter((other) => other.id !== id && !other.archived);
-  const clearWay = await ask(
+  return ask<OpenTasksFate>(
     { title: t('values.blockedTitle', { name, count }), body: t('values.blockedBody') },
     [
       ...others.map((other) => ({
         label: t('values.reassignTo', { name: other.name }),
-        answer: () => reassignOpenTasks(id, other.id),
+        answer: { reassignTo: other },
       })),
-      { label: t('values.dropTasks', { count }), kind: 'danger', answer: () => dropOpenTasks(id) },
+      { label: t('values.dropTasks', { count }), kind: 'danger', answer: 'drop' },
     ],
   );
-  return clearWay?.() ?? false;
 }
 
+function consequences(
+  { ratings, closedTasks, openTasks: count }: ValueDependants,
+  fate: OpenTasksFate | undefined,
+): string {
+  const rest = t('values.deleteBody', {
+    ratings: t('values.ratings', { count: ratings }),
+    tasks: t('values.closedTasks', { count: closedTasks }),
+  });
+  if (!fate) return rest;
+  return fate === 'drop'
+    ? t('values.afterDropping', { count, rest })
+    : t('values.afterReassigning', { count, rest, name: fate.reassignTo.name });
+}
+
+/** Nothing is written until the last answer, so cancelling at any step changes nothing. */
 async function askToDelete(value: Value): Promise<void> {
   const dependants = await countDependants(value.id);
   if (!dependants) return;
-  if (dependants.openTasks > 0) {
-    if (await askAboutOpenTasks(value, dependants.openTasks)) await askToDelete(value);
-    return;
-  }
+  const { openTasks } = dependants;
+  const fate = openTasks > 0 ? await askAboutOpenTasks(value, openTasks) : undefined;
+  if (openTasks > 0 && !fate) return;
+
   const choices: Choice<Step>[] = [
-    { label: t('common.delete'), kind: 'danger', answer: () => deleteValue(value.id) },
+    { label: t('common.delete'), kind: 'danger', answer: () => deleteValue(value, fate) },
   ];
   if (!value.archived)
     choices.push({ label: t('values.archiveInstead'), answer: () => archive(value) });
-  const body = t('values.deleteBody', {
-    ratings: t('values.ratings', { count: dependants.ratings }),
-    tasks: t('values.closedTasks', { count: dependants.closedTasks }),
-  });
-  const step = await ask({ title: t('values.deleteTitle', { name: value.name }), body }, choices);
+  const title = t('values.deleteTitle', { name: value.name });
+  const step = await ask({ title, body: consequences(dependants, fate) }, choices);
   await step?.();
 }
 

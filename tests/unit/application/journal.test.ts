@@ -2,11 +2,12 @@ import { describe, expect, test } from 'vitest';
 
 import { replaceJournal } from '@/application/backup';
 import { beginDraft, deleteDream, discardDraft, keepDraft, saveDream } from '@/application/dreams';
+import { readRatings } from '@/application/queries/values';
 import { useJournal } from '@/application/store';
-import { dropOpenTasks, reassignOpenTasks, setTaskStatus } from '@/application/tasks';
-import { deleteValue, saveRating, saveValue } from '@/application/values';
+import { setTaskStatus } from '@/application/tasks';
+import { archiveValue, deleteValue, restoreValue, saveRating } from '@/application/values';
 
-import { pressInToast } from '../../support/observe';
+import { lastToast, pressInToast } from '../../support/observe';
 import { aDream, aHabit, aJournal, aRating, aTask, aValue } from '../../support/records';
 import { startOnStandIns } from '../../support/standIns';
 
@@ -56,25 +57,46 @@ describe('values and tasks', () => {
     ]);
   });
 
+  test('rating again leaves the other rating that a merge put on that day', async () => {
+    const at = (hour) => ({ updatedAt: `2026-06-10T${hour}:00:00+00:00`, note: `At ${hour}` });
+    const [counted, other] = ['23', '07'].map((hour) => aRating(health, '2026-06-10', 3, at(hour)));
+    const { repository } = await start({ alignmentRatings: [counted, other] });
+    await saveRating(aRating(health, '2026-06-10', 8));
+    expect(await readRatings(repository, {})).toMatchObject([other, { id: counted.id, score: 8 }]);
+  });
+
   test.each([
-    [
-      'reassigned',
-      () => reassignOpenTasks(health.id, work.id),
-      [{ valueId: work.id, status: 'open' }],
-    ],
-    ['dropped', () => dropOpenTasks(health.id), []],
-  ])('a value can go once its tasks are %s', async (_, clearWay, tasksLeft) => {
-    const { repository } = await start({ habits: [aHabit({ valueId: health.id })] });
-    expect(await deleteValue(health.id)).toBe(false);
-    await clearWay();
-    expect(await deleteValue(health.id)).toBe(true);
-    expect(await repository.list('tasks')).toMatchObject(tasksLeft);
-    expect(useJournal.getState().habits[0].valueId).toBeUndefined();
+    ['reassigned', { reassignTo: work }, [{ valueId: work.id, status: 'open' }]],
+    ['dropped', 'drop', []],
+  ])('a value goes as its tasks are %s, and Undo takes back both', async (_, fate, tasksLeft) => {
+    const { repository, database } = await start({ habits: [aHabit({ valueId: health.id })] });
+    const link = () => useJournal.getState().habits[0].valueId;
+    expect(await deleteValue(health)).toBe(false);
+    database.isFull = true;
+    expect(await deleteValue(health, fate)).toBe(false);
+    expect(await repository.list('tasks')).toEqual([task]);
+
+    database.isFull = false;
+    expect(await deleteValue(health, fate)).toBe(true);
+    expect([await repository.list('tasks'), link()]).toMatchObject([tasksLeft, undefined]);
+    await pressInToast('Undo');
+    expect([await repository.list('tasks'), link()]).toMatchObject([[task], health.id]);
+  });
+
+  test.each([
+    ['archived', () => archiveValue(health), () => restoreValue(health.id)],
+    ['Done', () => setTaskStatus(task.id, 'done'), () => setTaskStatus(task.id, 'open')],
+  ])('a toast stops saying "%s" once that is reversed', async (word, change, reverse) => {
+    await start();
+    await change();
+    expect(lastToast().message).toContain(word);
+    await reverse();
+    expect(lastToast()).toBeUndefined();
   });
 
   test('a done task notes when, and reopening clears it', async () => {
     const { repository } = await start();
-    await setTaskStatus(task, 'done');
+    await setTaskStatus(task.id, 'done');
     expect(await repository.list('tasks')).toMatchObject([
       { status: 'done', completedAt: '2026-06-10T09:00:00+00:00' },
     ]);

@@ -1,9 +1,11 @@
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { headlineOf } from '@/domain/dreams/entries';
+import { headlineOf, summaryOf } from '@/domain/dreams/entries';
 import { dreamFromForm, dreamToForm } from '@/domain/dreams/form';
 import { dreamInsights, elementsSeenWith } from '@/domain/dreams/insights';
 import { filterDreams, searchable } from '@/domain/dreams/search';
+import { fold } from '@/domain/text';
 
 import { aDream, anElement, anEmotion } from '../../support/records';
 
@@ -21,7 +23,7 @@ describe('insights', () => {
     entry({ labels: ['water', 'water', 'zebra'], emotions: ['fear', 'fear'], lucid: true }),
     entry({ labels: ['water', 'école'], emotions: ['joy'], lucid: true }),
     entry({ labels: ['water', 'apple'], emotions: ['fear'], recurring: true }),
-  ];
+  ].map(summaryOf);
 
   test('need three dreams', () => {
     expect(dreamInsights(entries.slice(1))).toBeNull();
@@ -48,7 +50,7 @@ describe('insights', () => {
 
   test('stop at ten elements', () => {
     expect(
-      dreamInsights([...entries, entry({ labels: [...'abcdefghijkl'] })]).elements,
+      dreamInsights([...entries, summaryOf(entry({ labels: [...'abcdefghijkl'] }))]).elements,
     ).toHaveLength(10);
   });
 });
@@ -80,6 +82,19 @@ describe('search', () => {
     ['한국', '하'],
   ])('does not find %s by %s', (text, words) => expect(finds(text, words)).toBe(false));
 
+  test('finds what a scan of the whole folded text finds', () => {
+    const text = fc.string({ unit: fc.constantFrom(...'  \naAéßΣς\u0301.') });
+    fc.assert(
+      fc.property(text, text, (narrative, words) => {
+        const isThere = fold(words)
+          .split(/\s+/)
+          .every((word) => fold(narrative).includes(word));
+        expect(finds(narrative, words)).toBe(isThere);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
   test('combines with the tag and emotion filters', () => {
     const all = [
       entry({ labels: ['water'], emotions: ['fear'] }),
@@ -87,16 +102,16 @@ describe('search', () => {
       entry({ emotions: ['fear'] }),
     ].map(searchable);
     expect(filterDreams(all, { words: 'harbour', tag: 'water', emotion: 'fear' })).toEqual([
-      all[0],
+      all[0].summary,
     ]);
   });
 });
 
 describe('the form', () => {
-  const save = (fields) =>
+  const save = (fields, stored) =>
     dreamFromForm(
-      { ...dreamToForm(undefined, '2026-06-10'), ...fields },
-      { id: 'd', now: '2026-06-10T08:00', newId: () => 'part' },
+      { ...dreamToForm(stored, '2026-06-10'), ...fields },
+      { id: 'd', stored, now: '2026-06-10T08:00', newId: () => 'part' },
     );
 
   test('needs a title or text', () => {
@@ -114,6 +129,11 @@ describe('the form', () => {
       ['person', 'mother'],
       ['symbol', 'water'],
     ]);
+  });
+
+  test('refuses a future date, unless the dream was stored with it', () => {
+    expect(save({ title: 'x', date: '2026-06-11' }).problems).toEqual({ date: { kind: 'future' } });
+    expect(save({ title: 'x' }, entry({ date: '2026-06-11' })).valid.dream.date).toBe('2026-06-11');
   });
 
   test('reports text over a limit, counted as string length', () => {

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useJournal } from '@/application/store';
 import { Badge } from '@/components/common/Badge';
@@ -8,7 +9,7 @@ import { SwipeRowCard } from '@/components/common/SwipeRowCard';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { toDay } from '@/domain/calendar';
-import { emotionsOf, headlineOf, type DreamEntry } from '@/domain/dreams/entries';
+import type { DreamSummary } from '@/domain/dreams/entries';
 import { t } from '@/i18n';
 import { fullDay } from '@/i18n/dates';
 import { spoken } from '@/i18n/phrases';
@@ -18,23 +19,26 @@ import { EMOTION_ICONS, emotionName } from '@/screens/shared/emotions';
 import { dreamActions } from '../dreamActions';
 
 interface Props {
-  entry: DreamEntry;
+  dream: DreamSummary;
   isSelected: boolean;
 }
 
-export const DreamRow = memo(function DreamRow({ entry, isSelected }: Props): ReactElement {
-  const { id, date, lucid } = entry.dream;
+export const DreamRow = memo(function DreamRow({ dream, isSelected }: Props): ReactElement {
+  const { id, date, lucid, headline, emotions } = dream;
   const today = useJournal((state) => state.today);
-  const headline = headlineOf(entry.dream);
   const day = fullDay(toDay(date), today, 'short');
-  const emotions = emotionsOf(entry);
+  function open(): void {
+    // The search box stays mounted under the dream, and would go on taking the keys.
+    Keyboard.dismiss();
+    showRecord('dreams', id);
+  }
   return (
     <SwipeRowCard
       title={headline}
       label={spoken(headline, day, ...emotions.map(emotionName), lucid && t('dreams.lucid'))}
       isCurrent={isSelected}
       actions={dreamActions(id)}
-      onPress={() => showRecord('dreams', id)}
+      onPress={open}
     >
       <Titles title={headline}>
         <Row wrap gap="xs">

@@ -14,7 +14,6 @@ import { showFilters } from './FilterSheet';
 interface Props {
   filter: DreamFilter;
   onChange(change: Partial<DreamFilter>): void;
-  onFocus(): void;
 }
 
 function ActiveFilter({ text, onClear }: { text: string; onClear(): void }): ReactElement {
@@ -29,7 +28,7 @@ function ActiveFilter({ text, onClear }: { text: string; onClear(): void }): Rea
   );
 }
 
-export function DreamSearch({ filter, onChange, onFocus }: Props): ReactElement {
+export function DreamSearch({ filter, onChange }: Props): ReactElement {
   const { tag, emotion } = filter;
   const [typed, setTyped] = useState(filter.words);
   function type(words: string): void {
@@ -49,7 +48,6 @@ export function DreamSearch({ filter, onChange, onFocus }: Props): ReactElement 
           clearButtonMode="while-editing"
           value={typed}
           onChange={type}
-          onFocus={onFocus}
           style={styles.box}
         />
         <IconButton

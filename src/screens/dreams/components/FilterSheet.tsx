@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useSearchableDreams } from '@/application/queries/dreams';
+import { useKnownElements } from '@/application/queries/dreamSearch';
 import { Button } from '@/components/common/Button';
 import { OneOf } from '@/components/forms/Choices';
 import { TextField } from '@/components/forms/TextField';
 import { present } from '@/components/overlays/overlays';
 import { Sheet } from '@/components/overlays/Sheet';
-import { tally } from '@/domain/collections';
-import { labelsOf } from '@/domain/dreams/entries';
 import type { DreamFilter } from '@/domain/dreams/search';
 import { suggestTags } from '@/domain/tags';
 import { t } from '@/i18n';
@@ -22,7 +20,7 @@ interface Props {
 function FilterSheet({ initial, onChange, onClose }: Props): ReactElement {
   const [{ tag, emotion }, setFilter] = useState(initial);
   const [typing, setTyping] = useState('');
-  const known = tally((useSearchableDreams(true) ?? []).map(labelsOf)).map(({ label }) => label);
+  const known = useKnownElements() ?? [];
   const suggested = suggestTags(known, { tags: [], typing });
   const tags = tag && !suggested.includes(tag) ? [tag, ...suggested] : suggested;
   const any = { value: undefined, label: t('dreams.any') };
@@ -33,7 +31,6 @@ function FilterSheet({ initial, onChange, onClose }: Props): ReactElement {
   }
   return (
     <Sheet
-      hasFields
       title={t('dreams.filter')}
       onClose={onClose}
       footer={<Button label={t('dreams.showResults')} onPress={onClose} />}

@@ -14,12 +14,18 @@ import { themedStyles } from '@/theme/theme';
 
 import { levelFace, levelName, levelSpoken } from '../levels';
 
-export function LevelField({ value, onChange, error }: Field<number | undefined>): ReactElement {
+export function LevelField({
+  value,
+  onChange,
+  error,
+  attention,
+}: Field<number | undefined>): ReactElement {
   const styles = useStyles();
   return (
     <FieldFrame
       label={inLine(t('mood.level'), value !== undefined && levelName(value))}
       error={error}
+      attention={attention}
     >
       <LinearGradient
         colors={MOOD_GRADIENT}

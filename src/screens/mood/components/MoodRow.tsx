@@ -5,6 +5,7 @@ import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { timeOf } from '@/domain/datetime';
 import type { MoodEntry } from '@/domain/records/types';
+import { clockTime } from '@/i18n/dates';
 import { inLine, spoken } from '@/i18n/phrases';
 import { emotionName } from '@/screens/shared/emotions';
 import { deleteAction } from '@/screens/shared/menuActions';
@@ -15,12 +16,13 @@ import { showMoodLog } from '../MoodLogSheet';
 
 export const MoodRow = memo(function MoodRow({ entry }: { entry: MoodEntry }): ReactElement {
   const { id, level, timestamp, emotions, triggers, note } = entry;
-  const title = inLine(levelName(level), timeOf(timestamp));
+  const time = clockTime(timeOf(timestamp));
+  const title = inLine(levelName(level), time);
   const details = inLine(spoken(...emotions.map(emotionName)), spoken(...triggers));
   return (
     <SwipeRowCard
       title={title}
-      label={spoken(levelName(level), timeOf(timestamp), details, note)}
+      label={spoken(levelName(level), time, details, note)}
       actions={[deleteAction(() => askToDeleteMood(id))]}
       onPress={() => showMoodLog(entry)}
     >

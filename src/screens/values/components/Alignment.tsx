@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAlignmentHistory } from '@/application/queries/values';
+import { useRatings } from '@/application/queries/values';
 import { useJournal } from '@/application/store';
 import { ChartCard, useChartWidth } from '@/components/charts/ChartCard';
 import { LineChart } from '@/components/charts/LineChart';
@@ -9,13 +9,14 @@ import { Button } from '@/components/common/Button';
 import { FigureTile, FigureTiles } from '@/components/common/FigureTile';
 import { Note } from '@/components/common/Note';
 import { Text } from '@/components/common/Text';
-import { toDay, type Day } from '@/domain/calendar';
+import { toDay, toIsoDate, type Day } from '@/domain/calendar';
 import type { AlignmentRating, Value } from '@/domain/records/types';
-import { wideGap } from '@/domain/values/alignment';
+import { ratingsThatCount, wideGap } from '@/domain/values/alignment';
 import { t } from '@/i18n';
 import { dayAndMonth } from '@/i18n/dates';
 import { spoken } from '@/i18n/phrases';
 
+import { RatingList } from './RatingList';
 import { showRating } from './RatingSheet';
 
 const TICKS = [1, 4, 7, 10];
@@ -30,16 +31,21 @@ function HistoryChart({
   today: Day;
 }): ReactElement {
   const width = useChartWidth();
-  const paging = usePaging(0, ratings.length - 1, RATINGS_PER_PAGE);
-  const shown = ratings.slice(Math.max(0, paging.first), paging.last + 1);
+  const counted = ratingsThatCount(ratings, toIsoDate(today));
+  const paging = usePaging(0, counted.length - 1, RATINGS_PER_PAGE);
+  const shown = counted.slice(Math.max(0, paging.first), paging.last + 1);
   const points = shown.map(({ date, score }) => ({ day: toDay(date), value: score }));
   const onDate = (day: Day, value: string | number): string =>
     t('common.named', { label: dayAndMonth(day, today), value });
   const range = { first: points[0]?.day ?? today, last: points.at(-1)?.day ?? today };
+  // The latest page also lists ratings whose day has not come yet.
+  const listed = ratings.filter(
+    ({ date }) => toDay(date) >= range.first && (toDay(date) <= range.last || !paging.onLater),
+  );
   return (
     <ChartCard
       title={t('values.history')}
-      paging={ratings.length > RATINGS_PER_PAGE ? paging : undefined}
+      paging={counted.length > RATINGS_PER_PAGE ? paging : undefined}
     >
       {points.length === 0 ? (
         <Text tone="secondary">{t('values.noRatings')}</Text>
@@ -56,25 +62,19 @@ function HistoryChart({
           )}
         />
       )}
-      {[...shown].reverse().map(({ id, date, note }) =>
-        note ? (
-          <Text key={id} variant="caption" tone="secondary">
-            {onDate(toDay(date), note)}
-          </Text>
-        ) : null,
-      )}
+      <RatingList ratings={listed} today={today} />
     </ChartCard>
   );
 }
 
 export function Alignment({ value }: { value: Value }): ReactElement | null {
   const today = useJournal((state) => state.today);
-  const ratings = useAlignmentHistory(value.id);
+  const ratings = useRatings(value.id);
   if (!ratings) return null;
-  const latest = ratings.at(-1);
+  const latest = ratingsThatCount(ratings, toIsoDate(today)).at(-1);
   const gap = wideGap(value, latest);
   // Rating again replaces today's rating, so its note must not vanish unseen.
-  const note = ratings.find(({ date }) => toDay(date) === today)?.note ?? '';
+  const note = (latest?.date === toIsoDate(today) && latest.note) || '';
   return (
     <>
       <FigureTiles>

@@ -1,17 +1,43 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useHistory } from '@/application/selectors';
 import { useJournal } from '@/application/store';
 import { RowCard } from '@/components/common/RowCard';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
+import { completionRate, statusOf } from '@/domain/habits/figures';
+import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
-import { spoken } from '@/i18n/phrases';
+import { inLine, spoken } from '@/i18n/phrases';
 import { showRecord } from '@/navigation/actions';
 import { HabitIcon } from '@/screens/habits/components/HabitIcon';
-import { goalText } from '@/screens/habits/wording';
+import { goalText, lengthText } from '@/screens/habits/wording';
+
+function LinkedHabit({ habit }: { habit: Habit }): ReactElement {
+  const history = useHistory(habit);
+  const rate = completionRate(history);
+  const goal = goalText(habit);
+  const figures = habit.archived
+    ? [t('values.habitArchived')]
+    : [
+        t('values.habitStreak', { length: lengthText(habit.period, statusOf(history).streak) }),
+        rate && t('values.habitRate', { percent: rate.percent }),
+      ];
+  return (
+    <RowCard
+      label={spoken(habit.name, goal, ...figures)}
+      onPress={() => showRecord('habits', habit.id)}
+    >
+      <HabitIcon habit={habit} />
+      <Titles title={habit.name} subtitle={goal}>
+        <Text variant="caption">{inLine(...figures)}</Text>
+      </Titles>
+    </RowCard>
+  );
+}
 
 export function LinkedHabits({ valueId }: { valueId: string }): ReactElement {
   const habits = useJournal(
@@ -22,14 +48,7 @@ export function LinkedHabits({ valueId }: { valueId: string }): ReactElement {
       <SectionLabel>{t('values.habits')}</SectionLabel>
       {habits.length === 0 && <Text tone="secondary">{t('values.noHabits')}</Text>}
       {habits.map((habit) => (
-        <RowCard
-          key={habit.id}
-          label={spoken(habit.name, goalText(habit))}
-          onPress={() => showRecord('habits', habit.id)}
-        >
-          <HabitIcon habit={habit} />
-          <Titles title={habit.name} subtitle={goalText(habit)} />
-        </RowCard>
+        <LinkedHabit key={habit.id} habit={habit} />
       ))}
     </Column>
   );

@@ -22,7 +22,7 @@ function RatingSheet({ value, initial, onClose }: Props): ReactElement {
   const id = useRecordId(undefined);
   const form = useForm({
     initial,
-    check: (values) => checkRating(values, id, value.id),
+    check: (values) => checkRating(values, { id, valueId: value.id }, initial),
     save: saveRating,
     onSaved: onClose,
   });

@@ -12,7 +12,7 @@ import { isOpen } from '@/domain/values/tasks';
 import { t } from '@/i18n';
 import { relativeDay } from '@/i18n/dates';
 import { inLine, spoken } from '@/i18n/phrases';
-import { showRecord } from '@/navigation/actions';
+import { showTask } from '@/navigation/actions';
 
 const STATUS_ICONS = {
   open: 'square-outline',
@@ -46,17 +46,11 @@ export const TaskRow = memo(function TaskRow({
       bare
       icon={STATUS_ICONS[task.status]}
       label={t('common.named', { label: t(`tasks.change.${next}`), value: task.title })}
-      onPress={() => setTaskStatus(task, next)}
+      onPress={() => setTaskStatus(task.id, next)}
     />
   );
   return (
-    <RowCard
-      label={spoken(task.title, subtitle)}
-      leading={tick}
-      onPress={() =>
-        showRecord('values', task.valueId, { name: 'EditTask', params: { id: task.id } })
-      }
-    >
+    <RowCard label={spoken(task.title, subtitle)} leading={tick} onPress={() => showTask(task)}>
       <Titles title={task.title} subtitle={subtitle} />
     </RowCard>
   );

@@ -1,19 +1,20 @@
 import { memo, type ReactElement } from 'react';
 
 import { useLatestRating } from '@/application/queries/values';
+import { useJournal } from '@/application/store';
 import { Badge } from '@/components/common/Badge';
 import { Row } from '@/components/common/Stack';
 import { SwipeRowCard } from '@/components/common/SwipeRowCard';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import type { Value } from '@/domain/records/types';
-import { wideGap } from '@/domain/values/alignment';
 import { t } from '@/i18n';
 import { inLine, spoken } from '@/i18n/phrases';
 import { showRecord } from '@/navigation/actions';
 import { usePalette } from '@/theme/theme';
 
 import { valueActions } from '../valueActions';
+import { gapText, scoreTexts } from '../wording';
 
 export const ValueRow = memo(function ValueRow({
   value,
@@ -23,22 +24,17 @@ export const ValueRow = memo(function ValueRow({
   isSelected: boolean;
 }): ReactElement {
   const { danger } = usePalette();
-  const latest = useLatestRating(value.id);
-  const gap = wideGap(value, latest ?? undefined);
-  const gapText = gap !== undefined && t('values.gap', { gap });
+  const today = useJournal((state) => state.today);
+  const latest = useLatestRating(value.id, today);
+  const gap = gapText(value, latest);
   const domain = t(`values.domains.${value.domain}`);
-  const scores = [
-    t('values.importanceOf', { score: value.importance }),
-    latest
-      ? t('values.alignmentOf', { score: latest.score })
-      : latest === null && t('values.unrated'),
-  ];
+  const scores = scoreTexts(value, latest);
   return (
     <SwipeRowCard
       title={value.name}
-      label={spoken(value.name, domain, ...scores, gapText)}
+      label={spoken(value.name, domain, ...scores, gap)}
       isCurrent={isSelected}
-      cardStyle={gapText && { borderLeftColor: danger, borderLeftWidth: 5 }}
+      cardStyle={gap !== undefined && { borderLeftColor: danger, borderLeftWidth: 5 }}
       actions={valueActions(value)}
       onPress={() => showRecord('values', value.id)}
     >
@@ -47,7 +43,7 @@ export const ValueRow = memo(function ValueRow({
           <Text variant="caption" tone="secondary">
             {inLine(...scores)}
           </Text>
-          {gapText && <Badge icon="alert-circle" tone="danger" text={gapText} />}
+          {gap && <Badge icon="alert-circle" tone="danger" text={gap} />}
         </Row>
       </Titles>
     </SwipeRowCard>
