@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Layer } from '@/components/layout/Layer';
 import { PaneProvider } from '@/components/layout/PaneProvider';
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
+import type { Span } from '@/domain/review/spans';
 
 import { OverviewLayer } from './OverviewLayer';
-import type { PaneRoute, ReviewSpan } from './routes';
+import type { PaneRoute } from './routes';
 import { overviewIn, selectedIdIn, SelectionContext, SpanContext } from './selection';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-function useLatestSpan(routed: ReviewSpan | undefined): ReviewSpan {
+function useLatestSpan(routed: Span | undefined): Span {
   const [latest, setLatest] = useState(routed ?? 'week');
   if (routed && routed !== latest) setLatest(routed);
   return latest;
@@ -37,7 +38,8 @@ export function SplitView({ stack, list, overview, children }: Props): ReactElem
   const selectedId = selectedIdIn(stack);
   const topRoute = stack.routes[stack.index]?.name as PaneRoute['name'];
   const hasScreen = topRoute !== 'Home' && topRoute !== 'Overview';
-  const detailLeft = isSplit ? listWidth : 0;
+  const left = isSplit ? listWidth : 0;
+  const width = contentWidth - left;
 
   return (
     <SelectionContext value={{ selectedId, topRoute }}>
@@ -55,9 +57,9 @@ export function SplitView({ stack, list, overview, children }: Props): ReactElem
           <Layer
             testID={isFocused ? 'detail-pane' : undefined}
             isCovered={!isSplit && topRoute === 'Home'}
-            style={[styles.detail, { left: detailLeft }]}
+            style={[styles.detail, { left, width }]}
           >
-            <PaneProvider width={contentWidth - detailLeft} side={isSplit ? 'right' : 'whole'}>
+            <PaneProvider width={width} side={isSplit ? 'right' : 'whole'}>
               <OverviewLayer isOpen={overviewRoute !== undefined} isUnderScreen={hasScreen}>
                 {overview}
               </OverviewLayer>

@@ -55,9 +55,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               label={t(`tabs.${tab}`)}
               aria-selected={isCurrent}
               onPress={press}
-              style={[styles.tab, isShort && !hasRail && styles.flatTab]}
+              style={[styles.tab, isShort && styles.flatTab]}
             >
-              <View style={[styles.pill, isCurrent && styles.currentPill]}>
+              {/* Android would flatten a pill with no colour, and bring it back square. */}
+              <View collapsable={false} style={[styles.pill, isCurrent && styles.currentPill]}>
                 <Icon
                   name={isCurrent ? TAB_ICONS[tab] : `${TAB_ICONS[tab]}-outline`}
                   size={22}
@@ -93,7 +94,7 @@ const useStyles = themedStyles((colors) => ({
   },
   addSlot: { height: ADD_BUTTON_SIZE, alignItems: 'center' },
   barTabs: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 720, alignSelf: 'center' },
-  railTabs: { flex: 1, maxHeight: 360 },
+  railTabs: { flex: 1, maxHeight: 360, marginBottom: space.md },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   flatTab: { flexDirection: 'row', gap: space.xs },
   pill: {

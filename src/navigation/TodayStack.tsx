@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DueTasksPage } from '@/screens/today/DueTasksPage';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import { EditTask } from '@/screens/values/EditTask';
 
@@ -12,6 +13,7 @@ const Stack = createNativeStackNavigator<PaneRoutes>();
 const screens = (
   <>
     <Stack.Screen name="Home" getComponent={() => TodayScreen} />
+    <Stack.Screen name="Overview" getComponent={() => DueTasksPage} />
     <Stack.Screen
       name="EditTask"
       getComponent={() => EditTask}

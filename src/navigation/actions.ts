@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 
 import type { Task } from '@/domain/records/types';
+import type { Span } from '@/domain/review/spans';
 
 import { tryToNavigate } from './leaveGuard';
 import type { ListTab, PaneRoute, RootRoutes, TabName } from './routes';
@@ -91,6 +92,14 @@ export function showTask({ id, valueId }: Task): void {
 
 export function leaveTask({ valueId }: Task): void {
   showOverTaskList(valueId);
+}
+
+export function showDueTasks(): void {
+  showInTab('today', { name: 'Overview' });
+}
+
+export function showReview(span: Span): void {
+  showInTab('habits', { name: 'Overview', params: { span } });
 }
 
 export function goBack(): void {

@@ -1,9 +1,11 @@
 import type { LinkingOptions, PathConfig } from '@react-navigation/native';
 
-import { REVIEW_SPANS, type PaneRoutes, type RootRoutes } from './routes';
+import { SPANS } from '@/domain/review/spans';
+
+import type { PaneRoutes, RootRoutes } from './routes';
 
 /** These mean something else where an id would stand. The router leaves "undefined" out of a query. */
-const RESERVED = new Set(['new', 'insights', 'tasks', 'undefined', ...REVIEW_SPANS]);
+const RESERVED = new Set(['new', 'insights', 'tasks', 'undefined', ...SPANS]);
 
 /**
  * An imported id can be any text. Percent signs would not do to escape it: the router decodes them
@@ -44,9 +46,9 @@ export const linking: LinkingOptions<RootRoutes> = {
     screens: {
       Tabs: {
         screens: {
-          today: tab('today', TASK_PATH),
+          today: tab('today', { Overview: 'tasks', ...TASK_PATH }),
           dreams: tab('dreams', { Overview: 'insights', ...RECORD_PATHS }),
-          habits: tab('habits', { Overview: `:span(${REVIEW_SPANS.join('|')})`, ...RECORD_PATHS }),
+          habits: tab('habits', { Overview: `:span(${SPANS.join('|')})`, ...RECORD_PATHS }),
           mood: tab('mood', { Overview: 'history' }),
           values: tab('values', {
             NewTask: { path: 'tasks/new', ...IDS },

@@ -1,13 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export const REVIEW_SPANS = ['week', 'month', 'year'] as const;
-export type ReviewSpan = (typeof REVIEW_SPANS)[number];
+import type { Span } from '@/domain/review/spans';
 
-/** The routes of a tab. In a list tab, Home and Overview only say which of the two lies on top. */
+/** The routes of a tab. A list and its overview stay mounted: Home and Overview only bring them up. */
 export type PaneRoutes = {
   Home: undefined;
-  Overview: { span: ReviewSpan } | undefined;
+  Overview: { span: Span } | undefined;
   Detail: { id: string };
   New: undefined;
   Edit: { id: string };

@@ -1,7 +1,9 @@
 import type { NavigationState } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
-import type { PaneRoute, ReviewSpan } from './routes';
+import type { Span } from '@/domain/review/spans';
+
+import type { PaneRoute } from './routes';
 
 /** What a tab's route says is open, for its list to mark. */
 export interface Selection {
@@ -16,7 +18,7 @@ export const SelectionContext = createContext<Selection>({
 export const useSelection = (): Selection => use(SelectionContext);
 
 /** The span that the overview's route last named. It outlasts the route, as the overview does. */
-export const SpanContext = createContext<ReviewSpan>('week');
+export const SpanContext = createContext<Span>('week');
 
 const routesIn = (stack: NavigationState): readonly PaneRoute[] =>
   stack.routes as readonly PaneRoute[];

@@ -1,13 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { t } from '@/i18n';
 import { space } from '@/theme/metrics';
+import { useTextScale } from '@/theme/textScale';
+import { TEXT_STYLES } from '@/theme/typography';
 
 import { usePane } from './pane';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Column, Row } from '../common/Stack';
+import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
 export interface HeaderProps {
@@ -20,25 +22,53 @@ export interface HeaderProps {
 
 // The header never scrolls, so it must leave room for the page at any text size.
 const MAX_SCALE = 1.3;
+/** Two lines of title and two of subtitle. */
+const TALLEST_BESIDE_BUTTONS = 2 * (TEXT_STYLES.title.lineHeight + TEXT_STYLES.caption.lineHeight);
 
+/** A title is never cut short: one that is too long to stand between the buttons goes under them. */
 export function Header({ title, subtitle, icon, onBack, actions }: HeaderProps): ReactElement {
-  return (
-    <Row style={[styles.header, usePane().gutters]}>
-      {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-      {icon && <Icon name={icon} size={24} />}
-      <Column grow>
-        <Text variant="title" role="heading" aria-level={1} numberOfLines={2} maxScale={MAX_SCALE}>
-          {title}
+  const { width, gutters } = usePane();
+  const scale = Math.min(useTextScale(), MAX_SCALE);
+  const fit = [width, scale, title, subtitle].join();
+  const [failedFit, setFailedFit] = useState<string>();
+  const isUnder = fit === failedFit;
+
+  const titles = (
+    <>
+      <Text
+        variant={isUnder ? 'heading' : 'title'}
+        role="heading"
+        aria-level={1}
+        maxScale={MAX_SCALE}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="secondary" maxScale={MAX_SCALE}>
+          {subtitle}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={2} maxScale={MAX_SCALE}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {actions}
-    </Row>
+      ) : null}
+    </>
+  );
+  const checkFit = ({ nativeEvent }: LayoutChangeEvent): void => {
+    if (nativeEvent.layout.height > TALLEST_BESIDE_BUTTONS * scale + 1) setFailedFit(fit);
+  };
+  return (
+    <View style={[styles.header, gutters]}>
+      <Row>
+        {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+        {icon && <Icon name={icon} size={24} />}
+        <View style={styles.between} onLayout={checkFit}>
+          {!isUnder && titles}
+        </View>
+        {actions}
+      </Row>
+      {isUnder && <View>{titles}</View>}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 64, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  header: { minHeight: 64, justifyContent: 'center', gap: space.sm, paddingVertical: space.sm },
+  between: { flex: 1, minWidth: 0 },
+});

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { READABLE_WIDTH, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -8,6 +11,7 @@ import { themedStyles } from '@/theme/theme';
 import { Header, type HeaderProps } from './Header';
 import { usePane, type Pane } from './pane';
 import { KeeperContext, KeptRow, useKeptPlace } from './useKeptPlace';
+import { ScrollerContext } from '../forms/scroller';
 
 /** Lets the last row scroll clear of the floating "+". */
 const ROOM_FOR_ADD_BUTTON = 96;
@@ -17,6 +21,15 @@ interface Props {
   /** Forms keep a readable width, and keep the focused field above the keyboard. */
   isForm?: boolean;
   children: ReactNode;
+}
+
+function FormScroller(content: ScrollViewProps): ReactElement {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  return (
+    <ScrollerContext value={scroller}>
+      <KeyboardAwareScrollView ref={scroller} bottomOffset={space.xl} {...content} />
+    </ScrollerContext>
+  );
 }
 
 export function Page({ header, isForm, children }: Props): ReactElement {
@@ -37,7 +50,7 @@ export function Page({ header, isForm, children }: Props): ReactElement {
         <Header {...header} />
         {/* The tab stop lets a keyboard scroll a page that has no control of its own. */}
         {isForm ? (
-          <KeyboardAwareScrollView bottomOffset={space.xl} {...content} />
+          <FormScroller {...content} />
         ) : (
           <ScrollView ref={scroller} tabIndex={0} {...scrollProps} {...content} />
         )}

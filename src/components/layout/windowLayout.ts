@@ -30,8 +30,8 @@ const clamp = (value: number, low: number, high: number): number =>
   Math.round(Math.min(high, Math.max(low, value)));
 
 export function layoutFor({ width, height, sideInsets, textScale }: Window): WindowLayout {
-  const hasRail = width >= RAIL_FROM_WIDTH;
   const isShort = height < SHORT_BELOW_HEIGHT;
+  const hasRail = width >= RAIL_FROM_WIDTH && !isShort;
   const contentWidth = width - sideInsets - (hasRail ? RAIL_WIDTH : 0);
   const isSplit =
     width >= SPLIT_FROM_WIDTH && !isShort && contentWidth >= LEAST_SPLIT_WIDTH * textScale;
