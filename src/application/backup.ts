@@ -1,69 +1,88 @@
-import {
-  BackupError,
-  backupFileName,
-  writeBackup,
-  type Backup,
-  type BackupFault,
-} from '@/domain/backup/format';
-import { fallingStreaks, planMerge } from '@/domain/backup/merge';
-import { readBackup } from '@/domain/backup/read';
-import type { StreakChange } from '@/domain/habits/streaks';
-import { stretch, type OnProgress } from '@/domain/progress';
-import { sizesOf, type ListSizes } from '@/domain/records/journal';
-import { services } from '@/services';
+import { BackupError, type BackupFault } from '@/domain/backup/format';
 import { SharingError, type Anchor } from '@/services/files/types';
-
+import type { Journal } from '@/domain/records/journal';
+import * as restore from './restore';
 import { rewriteJournal } from './rewrite';
-import { viewpointOf } from './selectors';
-import { useJournal } from './store';
+import { backupFileName, MAX_BACKUP_BYTES } from '@/domain/backup/format';
+import { createBackupWriter } from '@/domain/backup/write';
+import type { OnProgress } from '@/domain/progress';
+import { t } from '@/i18n';
+import { services } from '@/services';
+import type { OutgoingFile } from '@/services/files/types';
+
 import { now } from './time';
 
+/** A damaged journal still gives a file that imports, with whatever could be read. */
+export function backupFile(
+  onProgress: OnProgress,
+  onFlaw: (flaw: 'damaged' | 'overLimit') => void,
+): OutgoingFile {
+  const exportedAt = now();
+  return {
+    name: backupFileName(exportedAt),
+    mimeType: 'application/json',
+    async write(put) {
+      const encoder = new TextEncoder();
+      let bytes = 0;
+      const writer = createBackupWriter(
+        (text) => {
+          bytes += encoder.encode(text).length;
+          put(text);
+        },
+        { exportedAt, standInName: (list, number) => t(`problems.recovered.${list}`, { number }) },
+      );
+      const { settings, isWhole } = await services.repository.exportInPages(writer.add, onProgress);
+      if (!writer.finish(settings) || !isWhole) onFlaw('damaged');
+      if (bytes > MAX_BACKUP_BYTES) onFlaw('overLimit');
+    },
+  };
+}
+
+// The forms below go once the screens use `backupFile` and `restore.ts`.
 export async function exportJournal(
   anchor: Anchor,
   onProgress: OnProgress,
 ): Promise<'handedOver' | 'sharingFailed' | 'writingFailed'> {
-  try {
-    const exportedAt = now();
-    const journal = await services.repository.exportAll(onProgress);
-    await services.files.share(
-      backupFileName(exportedAt),
-      writeBackup({ exportedAt, journal }),
+  return services.files
+    .send(
+      backupFile(onProgress, () => undefined),
       anchor,
+    )
+    .then(
+      () => 'handedOver',
+      (error) => (error instanceof SharingError ? 'sharingFailed' : 'writingFailed'),
     );
-    return 'handedOver';
-  } catch (error) {
-    return error instanceof SharingError ? 'sharingFailed' : 'writingFailed';
-  }
 }
 
-export interface ImportPreview {
-  backup: Backup;
-  onDevice: ListSizes;
-  inFile: ListSizes;
-  added: number;
-  updated: number;
-  fallingStreaks: StreakChange[];
-}
+export type ImportPreview = Pick<
+  ReturnType<restore.BackupPreview['outcome']>,
+  'added' | 'updated'
+> &
+  Record<'onDevice' | 'inFile', Record<keyof restore.BackupPreview['counts'], number>> & {
+    backup: restore.BackupPreview;
+    fallingStreaks: ReturnType<restore.BackupPreview['outcome']>['streakChanges'];
+  };
 
-/** Asks for a file and checks it, changing nothing. Gives neither part when the user cancels. */
 export async function previewImport(
   onProgress: OnProgress,
 ): Promise<{ preview?: ImportPreview; fault?: BackupFault }> {
+  const file = await services.files.pickFile();
+  if (!file) return {};
   try {
-    const file = await services.files.pick();
-    if (!file) return {};
-    onProgress(0);
-    const backup = await readBackup(file, stretch(onProgress, 0, 0.6));
-    const device = await services.repository.exportAll(stretch(onProgress, 0.6, 1));
-    const plan = planMerge(device, backup.journal, services.clock.zone);
+    const backup = await restore.previewBackup(file, onProgress);
+    const { added, updated, streakChanges: fallingStreaks } = backup.outcome('usual');
+    const sizes = (side: 'onDevice' | 'inFile'): ImportPreview['inFile'] =>
+      Object.fromEntries(
+        Object.entries(backup.counts).map(([list, row]) => [list, row[side]]),
+      ) as ImportPreview['inFile'];
     return {
       preview: {
         backup,
-        onDevice: sizesOf(device),
-        inFile: sizesOf(backup.journal),
-        added: plan.added,
-        updated: plan.updated,
-        fallingStreaks: fallingStreaks(device, plan, viewpointOf(useJournal.getState())),
+        added,
+        updated,
+        fallingStreaks,
+        onDevice: sizes('onDevice'),
+        inFile: sizes('inFile'),
       },
     };
   } catch (error) {
@@ -76,15 +95,15 @@ export async function previewImport(
   }
 }
 
-export function replaceJournal({ journal }: Backup, onProgress: OnProgress): Promise<boolean> {
-  return rewriteJournal(() => services.repository.replaceAll(journal, onProgress), {
-    startsAfresh: true,
-  });
-}
+export const replaceJournal = (
+  backup: restore.BackupPreview | { journal: Journal },
+  onProgress: OnProgress,
+): Promise<boolean> =>
+  'journal' in backup
+    ? rewriteJournal(() => services.repository.replaceAll(backup.journal), { startsAfresh: true })
+    : restore.replaceJournal(backup, onProgress);
 
-export function mergeJournal({ journal }: Backup, onProgress: OnProgress): Promise<boolean> {
-  return rewriteJournal(
-    () => services.repository.mergeById(journal, services.clock.zone, onProgress),
-    { startsAfresh: false },
-  );
-}
+export const mergeJournal = (
+  backup: restore.BackupPreview,
+  onProgress: OnProgress,
+): Promise<boolean> => restore.mergeJournal(backup, 'usual', onProgress);

@@ -1,4 +1,4 @@
-import { isIsoDate, type IsoDate } from './calendar';
+import { isIsoDate, LAST_YEAR, type IsoDate } from './calendar';
 
 /** Wall-clock text with the offset it was written under, `2027-01-06T08:15:00+01:00`. */
 export type IsoDateTime = string;
@@ -50,9 +50,15 @@ function offsetText(minutes: number): string {
   return `${minutes < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
 }
 
+const LAST_WALL_CLOCK = Date.UTC(LAST_YEAR + 1, 0, 1) - 1000;
+const LOWEST_OFFSET = 1 - 24 * 60;
+
+/** No stamp passes the last year that can be imported: a later instant is written for a zone further west. */
 export function stampAt(instant: number, zone: Zone): IsoDateTime {
-  const offset = zone(instant);
-  return new Date(instant + offset * MS_PER_MINUTE).toISOString().slice(0, 19) + offsetText(offset);
+  const minutesLeft = Math.floor((LAST_WALL_CLOCK - instant) / MS_PER_MINUTE);
+  const offset = Math.max(LOWEST_OFFSET, Math.min(zone(instant), minutesLeft));
+  const wallClock = Math.min(instant + offset * MS_PER_MINUTE, LAST_WALL_CLOCK);
+  return new Date(wallClock).toISOString().slice(0, 19) + offsetText(offset);
 }
 
 export function stampShowing(date: IsoDate, time: ClockTime, zone: Zone): IsoDateTime {

@@ -6,7 +6,7 @@ export function progressThrough(total: number, onProgress?: OnProgress): (more: 
   let done = 0;
   return (more) => {
     done += more;
-    onProgress?.(total === 0 ? 1 : done / total);
+    onProgress?.(done >= total ? 1 : done / total);
   };
 }
 

@@ -26,6 +26,7 @@ export async function startOnStandIns({
     repository: repository ?? createRepository(database),
     reminders: createMemoryReminders(permission),
     files: createMemoryFiles(),
+    journalFile: { setAside: async () => {}, putBack: async () => {}, deleteAll: async () => {} },
     clock: createFixedClock(at),
     haptics: { tick: () => felt.push('tick'), success: () => felt.push('success') },
     newId: () => `new-${++lastId}`,

@@ -1,30 +1,31 @@
 import type { IsoDateTime } from '../datetime';
-import type { Journal } from '../records/journal';
 import type { Problem } from '../records/problems';
+import type { Settings } from '../records/types';
 
 export const BACKUP_VERSION = 2;
-export const MAX_BACKUP_MEGABYTES = 128;
-export const MAX_NESTING = 32;
+export const MAX_BACKUP_GIGABYTES = 1;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1024 ** 3;
 
-export interface Backup {
+/** All that a backup holds beside its lists. */
+export interface BackupHead {
   exportedAt: IsoDateTime;
-  journal: Journal;
+  settings: Settings;
+}
+
+export interface RecordPlace {
+  list: string;
+  /** Counted from 1. */
+  place: number;
+  id: string | undefined;
 }
 
 /** Why a file was refused. */
 export type BackupFault =
-  | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'tooDeep' | 'notBackup' }
+  | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'cutShort' | 'tooDeep' | 'hugeRecord' | 'notBackup' }
   | { kind: 'notJson' | 'unreadable'; detail: string }
   | { kind: 'newerVersion'; version: number }
   | { kind: 'field'; field: string; problem: Problem }
-  | {
-      kind: 'record';
-      list: string;
-      place: number;
-      id: string | undefined;
-      field: string;
-      problem: Problem;
-    };
+  | ({ kind: 'record'; field: string; problem: Problem } & RecordPlace);
 
 export class BackupError extends Error {
   constructor(readonly fault: BackupFault) {
@@ -34,8 +35,4 @@ export class BackupError extends Error {
 
 export function backupFileName(exportedAt: IsoDateTime): string {
   return `dream-journal-${exportedAt.slice(0, 10)}.json`;
-}
-
-export function writeBackup({ exportedAt, journal }: Backup): string {
-  return JSON.stringify({ version: BACKUP_VERSION, exportedAt, ...journal });
 }

@@ -1,117 +1,73 @@
-import * as z from 'zod/mini';
+import type { OnProgress } from '../progress';
+import type { Entry } from './entries';
+import { BackupError, MAX_BACKUP_BYTES, type BackupHead } from './format';
+import { inspectBackup } from './inspection';
+import { createJsonStream } from './jsonStream';
+import type { Entries, EntryList } from '../records/journal';
 
-import { sum } from '../collections';
-import { progressThrough, type OnProgress } from '../progress';
-import { decodeJson } from './decode';
-import { BACKUP_VERSION, BackupError, MAX_BACKUP_MEGABYTES, type Backup } from './format';
-import { dateTime, wholeNumber } from '../records/fields';
-import {
-  LIST_NAMES,
-  parentIdOf,
-  perList,
-  REFERENCES,
-  type ListName,
-  type Lists,
-  type RecordOf,
-} from '../records/journal';
-import { check, type FieldProblems, type Problem } from '../records/problems';
-import * as schemas from '../records/schemas';
-
-const RECORDS_BETWEEN_PAUSES = 5000;
-
-const RECORD_SCHEMAS: { [Name in ListName]: z.ZodMiniType<RecordOf[Name]> } = {
-  values: schemas.valueSchema,
-  alignmentRatings: schemas.alignmentRatingSchema,
-  tasks: schemas.taskSchema,
-  habits: schemas.habitSchema,
-  habitLogs: schemas.habitLogSchema,
-  habitRests: schemas.habitRestSchema,
-  habitNotes: schemas.habitNoteSchema,
-  dreams: schemas.dreamSchema,
-  dreamElements: schemas.dreamElementSchema,
-  dreamEmotions: schemas.dreamEmotionSchema,
-  moodEntries: schemas.moodEntrySchema,
-};
-
-const outlineSchema = z.object({
-  version: wholeNumber(1, BACKUP_VERSION),
-  exportedAt: dateTime,
-  settings: schemas.settingsSchema,
-  ...perList(() => z.array(z.unknown())),
-});
-
-function firstOf(problems: FieldProblems): { field: string; problem: Problem } {
-  const [field, problem] = Object.entries(problems)[0] as [string, Problem];
-  return { field, problem };
-}
-
-function readOutline(json: unknown): z.output<typeof outlineSchema> {
-  if (typeof json !== 'object' || json === null || !('version' in json)) {
-    throw new BackupError({ kind: 'notBackup' });
-  }
-  if (typeof json.version === 'number' && json.version > BACKUP_VERSION) {
-    throw new BackupError({ kind: 'newerVersion', version: json.version });
-  }
-  const outline = check(outlineSchema, { habitRests: [], habitNotes: [], ...json });
-  if (!outline.valid) throw new BackupError({ kind: 'field', ...firstOf(outline.problems) });
-  return outline.valid;
-}
-
-function readRecord(
-  list: ListName,
-  raw: unknown,
-  place: number,
-  ids: Record<ListName, Set<string>>,
-): RecordOf[ListName] {
-  const refusal = (problems: FieldProblems): BackupError => {
-    const id: unknown = (raw as { id?: unknown } | null)?.id;
-    return new BackupError({
-      kind: 'record',
-      list,
-      place,
-      id: typeof id === 'string' ? id : undefined,
-      ...firstOf(problems),
-    });
-  };
-  const { valid: record, problems } = check<RecordOf[ListName]>(RECORD_SCHEMAS[list], raw);
-  if (!record) throw refusal(problems);
-  if (ids[list].has(record.id)) throw refusal({ id: { kind: 'repeatedId' } });
-  for (const reference of REFERENCES) {
-    const parentId = reference.list === list ? parentIdOf(record, reference) : undefined;
-    if (parentId !== undefined && !ids[reference.parent].has(parentId)) {
-      throw refusal({ [reference.field]: { kind: 'missingRecord' } });
-    }
-  }
-  ids[list].add(record.id);
-  return record;
-}
+const BYTES_PER_READ = 256 * 1024;
+const BYTES_PER_BATCH = 1024 * 1024;
 
 export interface BackupSource {
   size: number;
-  bytes(): Promise<Uint8Array>;
+  read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
-/** Checks a whole file, and throws a `BackupError` at the first thing wrong with it. */
-export async function readBackup(source: BackupSource, onProgress?: OnProgress): Promise<Backup> {
-  if (source.size > MAX_BACKUP_MEGABYTES * 1024 * 1024) throw new BackupError({ kind: 'tooLarge' });
-  const outline = readOutline(decodeJson(await source.bytes()));
-
-  const advance = progressThrough(sum(LIST_NAMES.map((list) => outline[list].length)), onProgress);
-  const ids = perList(() => new Set<string>());
-  const lists = perList((): RecordOf[ListName][] => []);
-  for (const list of LIST_NAMES) {
-    for (const raw of outline[list]) {
-      const read = lists[list].push(readRecord(list, raw, lists[list].length + 1, ids));
-      if (read % RECORDS_BETWEEN_PAUSES === 0) {
-        advance(RECORDS_BETWEEN_PAUSES);
-        await letScreenDraw();
-      }
+function createDecoder(): (bytes: Uint8Array) => string {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  return (bytes) => {
+    try {
+      return decoder.decode(bytes, { stream: true });
+    } catch {
+      throw new BackupError({ kind: 'notUtf8' });
     }
-  }
-  return {
-    exportedAt: outline.exportedAt,
-    journal: { settings: outline.settings, ...(lists as Lists) },
   };
+}
+
+function refuseAsUnreadable({ message }: Error): never {
+  throw new BackupError({ kind: 'unreadable', detail: message });
+}
+
+/**
+ * Hands a file's checked entries to `keep` in batches, and throws a `BackupError` if anything is wrong
+ * with it. Repeated ids are left to `keep`, since the ids of a large file do not fit in memory.
+ */
+export async function readBackup(
+  source: BackupSource,
+  keep: (batch: Entries) => Promise<void>,
+  onProgress?: OnProgress,
+): Promise<BackupHead> {
+  if (source.size > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
+  let batch: Partial<Record<EntryList, Entry[]>> = {};
+  const inspection = inspectBackup((list, entries) => {
+    const gathered = (batch[list] ??= []);
+    for (const entry of entries) gathered.push(entry);
+  });
+  const json = createJsonStream(inspection);
+  const decode = createDecoder();
+  let [offset, isRead] = [0, false];
+
+  async function readBatch(): Promise<void> {
+    for (const end = offset + BYTES_PER_BATCH; offset < end && !isRead;) {
+      const bytes = await source.read(offset, BYTES_PER_READ).catch(refuseAsUnreadable);
+      json.write(decode(bytes));
+      offset += bytes.length;
+      isRead = bytes.length === 0 || offset >= source.size;
+    }
+    onProgress?.(isRead ? 1 : offset / source.size);
+  }
+
+  function keepBatch(): Promise<void> {
+    const full = batch as Entries;
+    batch = {};
+    return keep(full);
+  }
+
+  await readBatch();
+  // The database stores one batch on its own thread while the next is read.
+  while (!isRead) await Promise.all([keepBatch(), readBatch()]);
+  json.end();
+  const head = inspection.conclude();
+  await keepBatch();
+  return head;
 }

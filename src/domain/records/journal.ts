@@ -9,6 +9,8 @@ import type {
   HabitRest,
   MoodEntry,
   Settings,
+  SettledDay,
+  Stamped,
   Task,
   Value,
 } from './types';
@@ -29,8 +31,42 @@ export interface RecordOf {
 
 export type ListName = keyof RecordOf;
 export type Lists = { [Name in ListName]: RecordOf[Name][] };
-export type Journal = Lists & { settings: Settings };
-export type ListSizes = Record<ListName, number>;
+
+/** The lists whose records can be edited, and so carry stamps. */
+export const EDITABLE_LISTS = [
+  'values',
+  'alignmentRatings',
+  'tasks',
+  'habits',
+  'habitRests',
+  'habitNotes',
+  'dreams',
+  'moodEntries',
+] as const;
+type EditableList = (typeof EDITABLE_LISTS)[number];
+
+/** What a journal remembers only so that merges come out right. */
+interface TraceOf {
+  removedLogs: { id: string };
+  removedRests: { id: string };
+  removedNotes: { id: string };
+  settledDays: SettledDay;
+}
+
+/** Records as they are stored and exported: with their field stamps, and beside the traces. */
+export type EntryOf = TraceOf & {
+  [Name in ListName]: Name extends EditableList ? RecordOf[Name] & Stamped : RecordOf[Name];
+};
+export type EntryList = keyof EntryOf;
+export type Entries = { [Name in EntryList]?: EntryOf[Name][] };
+export type Journal = Lists & Pick<Entries, keyof TraceOf> & { settings: Settings };
+
+/** Each list whose removals are remembered, with the list that keeps the ids. */
+export const KEPT_IDS = [
+  ['habitLogs', 'removedLogs'],
+  ['habitRests', 'removedRests'],
+  ['habitNotes', 'removedNotes'],
+] as const;
 
 /** Parents come before their children, so the lists can be written in this order. */
 export const LIST_NAMES: readonly ListName[] = [
@@ -47,8 +83,14 @@ export const LIST_NAMES: readonly ListName[] = [
   'moodEntries',
 ];
 
+export const ENTRY_LISTS: readonly EntryList[] = [
+  ...LIST_NAMES,
+  ...KEPT_IDS.map(([, keptIn]) => keptIn),
+  'settledDays',
+];
+
 export interface Reference {
-  list: ListName;
+  list: EntryList;
   field: 'valueId' | 'habitId' | 'dreamId';
   parent: ListName;
   whenParentGoes: 'delete' | 'unlink';
@@ -61,6 +103,7 @@ export const REFERENCES: readonly Reference[] = [
   { list: 'habitLogs', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
   { list: 'habitRests', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
   { list: 'habitNotes', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
+  { list: 'settledDays', field: 'habitId', parent: 'habits', whenParentGoes: 'delete' },
   { list: 'dreamElements', field: 'dreamId', parent: 'dreams', whenParentGoes: 'delete' },
   { list: 'dreamEmotions', field: 'dreamId', parent: 'dreams', whenParentGoes: 'delete' },
 ];
@@ -76,12 +119,11 @@ export const DEFAULT_SETTINGS: Settings = {
   onboarded: false,
 };
 
-export function perList<Result>(make: (name: ListName) => Result): Record<ListName, Result> {
-  return Object.fromEntries(LIST_NAMES.map((name) => [name, make(name)])) as Record<
-    ListName,
-    Result
-  >;
+export function recordOf<Name extends string, Result>(
+  names: readonly Name[],
+  make: (name: Name) => Result,
+): Record<Name, Result> {
+  return Object.fromEntries(names.map((name) => [name, make(name)])) as Record<Name, Result>;
 }
 
-export const emptyLists = (): Lists => perList<never[]>(() => []);
-export const sizesOf = (lists: Lists): ListSizes => perList((name) => lists[name].length);
+export const emptyLists = (): Lists => recordOf(LIST_NAMES, (): never[] => []);

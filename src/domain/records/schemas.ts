@@ -20,14 +20,18 @@ import {
   ELEMENT_KINDS,
   EMOTIONS,
   LIFE_DOMAINS,
+  MAX_DAY_NOTE,
+  MAX_HABIT_NAME,
+  MAX_LOG_COUNT,
   MAX_TARGET,
+  MAX_UNIT,
   TASK_STATUSES,
   THEME_CHOICES,
   WEEK_STARTS,
   WEEKDAYS,
 } from './vocabulary';
 
-const MAX_LOG_COUNT = 1_000_000;
+export const LAST_ROUND = 1_000_000;
 
 const emotion = z.enum(EMOTIONS);
 const target = wholeNumber(1, MAX_TARGET);
@@ -89,7 +93,7 @@ const pastTargets = z
 
 export const habitSchema = z.object({
   id,
-  name: nameUpTo(50),
+  name: nameUpTo(MAX_HABIT_NAME),
   icon: anyText,
   color: hexColor,
   period: z.enum(PERIODS),
@@ -101,7 +105,7 @@ export const habitSchema = z.object({
   updatedAt,
   position: optional(z.int()),
   pastTargets: optional(pastTargets),
-  unit: optional(textUpTo(12)),
+  unit: optional(textUpTo(MAX_UNIT)),
   weekdays,
   quietWhenDone: optional(z.boolean()),
 });
@@ -124,7 +128,25 @@ export const habitRestSchema = z
     ),
   );
 
-export const habitNoteSchema = z.object({ id, habitId: id, date, text: nameUpTo(1000), updatedAt });
+export const habitNoteSchema = z.object({
+  id,
+  habitId: id,
+  date,
+  text: nameUpTo(MAX_DAY_NOTE),
+  updatedAt,
+});
+
+const logIds = z.array(id).check(rule('required', (ids: string[]) => ids.length > 0));
+
+/** The answer that two devices' logs of a day were one completion. A higher round overrules a lower. */
+export const settledDaySchema = z.object({
+  id,
+  habitId: id,
+  date,
+  round: wholeNumber(1, LAST_ROUND),
+  kept: logIds,
+  dropped: logIds,
+});
 
 export const moodEntrySchema = z.object({
   id,

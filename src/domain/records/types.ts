@@ -15,6 +15,16 @@ export type MoodEntry = z.output<typeof schemas.moodEntrySchema>;
 export type Value = z.output<typeof schemas.valueSchema>;
 export type AlignmentRating = z.output<typeof schemas.alignmentRatingSchema>;
 export type Task = z.output<typeof schemas.taskSchema>;
+export type SettledDay = z.output<typeof schemas.settledDaySchema>;
+
+/** When each field last changed. `others` dates the fields that are not named. */
+export type FieldStamps = Partial<Record<string, IsoDateTime>>;
+
+export interface Stamped {
+  id: string;
+  updatedAt?: IsoDateTime;
+  fieldStamps?: FieldStamps;
+}
 
 /** What one device remembers beside its settings. It is never exported. */
 interface DeviceMarks {

@@ -35,5 +35,9 @@ export const WEEK_STARTS = ['mon', 'sun'] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 export const MAX_TARGET = 31;
+export const MAX_HABIT_NAME = 50;
+export const MAX_UNIT = 12;
+export const MAX_DAY_NOTE = 1000;
+export const MAX_LOG_COUNT = 1_000_000;
 
 export const ONE_TO_FIVE: readonly number[] = [1, 2, 3, 4, 5];

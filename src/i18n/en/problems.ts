@@ -16,6 +16,7 @@ export const problems = {
     tooSmall: 'Must be at least {{limit, number}}.',
     tooBig: 'Must be at most {{limit, number}}.',
     notOneOf: 'Must be one of: {{choices}}.',
+    recovered: { habits: 'Recovered habit {{number}}', values: 'Recovered value {{number}}' },
     wrongType: {
       string: 'Must be text.',
       number: 'Must be a whole number.',
@@ -28,12 +29,14 @@ export const problems = {
   refusals: {
     refused: '{{reason}} Nothing was changed.',
     faults: {
-      tooLarge: 'This file is over {{limit}} MB, the most that can be imported.',
+      tooLarge: 'This file is over {{limit}} GB, the most that can be imported.',
       empty: 'This file is empty.',
       notUtf8: 'This file is not UTF-8 text. If you edited it, save it again as UTF-8.',
       tooDeep: 'This file is nested too deeply to be a backup.',
-      notBackup: 'This file has no version field, so it is not a backup from this app.',
-      notJson: 'This file is not valid JSON, and may be cut short ({{detail}}).',
+      notBackup: 'This file is not a backup from this app.',
+      notJson: 'This file is not valid JSON. The fault is near “{{detail}}”.',
+      cutShort: 'This file is cut short, so it is not valid JSON. Copy or export it again.',
+      hugeRecord: 'This file holds a record too large to be part of a backup.',
       unreadable: 'This file could not be read ({{detail}}).',
       newerVersion:
         'This file is version {{version}}, from a newer release. Update the app to import it.',

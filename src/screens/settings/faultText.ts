@@ -1,4 +1,4 @@
-import { MAX_BACKUP_MEGABYTES, type BackupFault } from '@/domain/backup/format';
+import { MAX_BACKUP_GIGABYTES, type BackupFault } from '@/domain/backup/format';
 import { t } from '@/i18n';
 import { spoken } from '@/i18n/phrases';
 import { problemText } from '@/i18n/problems';
@@ -19,7 +19,7 @@ function reason(fault: BackupFault): string {
     return t('refusals.faults.record', { record, problem: problemText(problem) });
   }
   return t(`refusals.faults.${fault.kind}`, {
-    limit: MAX_BACKUP_MEGABYTES,
+    limit: MAX_BACKUP_GIGABYTES,
     detail: '',
     version: 0,
     ...fault,

@@ -1,13 +1,16 @@
+import type { DoubleAnswer } from '@/domain/backup/facts';
+import type { RecordPlace } from '@/domain/backup/format';
 import type { Zone } from '@/domain/datetime';
 import type { DreamDraft } from '@/domain/dreams/form';
 import type { CountsByHabit } from '@/domain/habits/dayCounts';
+import type { MergeFacts } from '@/domain/merge/outcome';
 import type { OnProgress } from '@/domain/progress';
-import type { Journal, Lists, RecordOf } from '@/domain/records/journal';
+import type { Entries, EntryList, EntryOf, Journal } from '@/domain/records/journal';
 import type { Settings } from '@/domain/records/types';
 
 export const SETTINGS_ID = 'settings';
 
-export interface RowOf extends RecordOf {
+export interface RowOf extends EntryOf {
   settings: Settings & { id: typeof SETTINGS_ID };
   dreamDrafts: DreamDraft;
 }
@@ -44,14 +47,22 @@ export interface Repository {
   count<Table extends TableName>(table: Table, where?: Where<Table>): Promise<number>;
   settings(whenUnset?: Settings): Promise<Settings>;
   dayCounts(): Promise<CountsByHabit>;
-  /** Removes, then adds or updates by id. */
+  /** Removes, then adds or updates by id. Notes for later merges which fields changed and which ids went. */
   save(rows: Rows, removals?: Removals): Promise<void>;
   /** Takes dependent records along. Refuses a value that has open tasks once `first` is saved. */
   remove(table: TableName, id: string, first?: Rows): Promise<Removed>;
   restore(removed: Removed): Promise<void>;
   exportAll(onProgress?: OnProgress): Promise<Journal>;
+  /** Hands over whatever can be read, a page at a time and parents first. */
+  exportInPages(
+    onPage: (list: EntryList, rows: object[]) => void,
+    onProgress?: OnProgress,
+  ): Promise<{ settings: Settings | undefined; isWhole: boolean }>;
   replaceAll(journal: Journal, onProgress?: OnProgress): Promise<void>;
-  mergeById(lists: Lists, zone: Zone, onProgress?: OnProgress): Promise<void>;
+  /** Gives each day that was ticked on both sides its usual answer. */
+  mergeById(lists: Entries, zone: Zone, onProgress?: OnProgress): Promise<void>;
+  /** Makes room for a file beside the journal, in place of any staged before. */
+  stage(zone: Zone): Promise<StagedFile>;
   /** Rewrites the file, so that nothing deleted stays in it. */
   compact(): Promise<void>;
   whileClosed: Database['whileClosed'];
@@ -59,28 +70,71 @@ export interface Repository {
   onRecordsChanged(listener: () => void): void;
 }
 
-/** What the repository needs from a database. Deleting follows the domain's `REFERENCES`. */
-export interface Tables {
+/** A file that waits in a temporary database, so that neither it nor the journal has to fit in memory. */
+export interface StagedFile {
+  add(batch: Entries): Promise<void>;
+  firstRepeatedId(): Promise<RecordPlace | undefined>;
+  plan(onProgress?: OnProgress): Promise<MergeFacts>;
+  /** Follows the plan, and makes a new one only if the journal has changed since. */
+  merge(answer: DoubleAnswer, onProgress?: OnProgress): Promise<void>;
+  replace(settings: Settings, onProgress?: OnProgress): Promise<void>;
+  /** Never rejects. */
+  close(): Promise<void>;
+}
+
+export interface Page<Table extends TableName> {
+  rows: RowOf[Table][];
+  lastPlace: number;
+}
+
+/** Rows have places, which count up from 1 in the order they were first saved and may have gaps. */
+export interface Reader {
   select<Table extends TableName>(
     table: Table,
     selection: Selection<Table>,
   ): Promise<RowOf[Table][]>;
-  selectAll<Table extends TableName>(
-    table: Table,
-    onRead: (rows: number) => void,
-  ): Promise<RowOf[Table][]>;
   count<Table extends TableName>(table: Table, where: Where<Table>): Promise<number>;
+  /** Fewer rows than `limit` if they are long, and `undefined` after the last. */
+  page<Table extends TableName>(
+    table: Table,
+    afterPlace: number,
+    limit: number,
+  ): Promise<Page<Table> | undefined>;
+}
+
+/** The staged file, and how it differs by id from the journal as that stands. */
+export interface Stage {
+  file: Reader;
+  onlyInFile: Reader;
+  onlyOnDevice: Reader;
+  /** The file's copy of each row that both sides hold in different forms. */
+  changedInFile: Reader;
+  add(list: EntryList, rows: readonly RowOf[EntryList][]): Promise<void>;
+  firstRepeatedId(list: EntryList): Promise<{ place: number; id: string } | undefined>;
+  /** Adds to the journal what it lacks of the file's next `limit` rows. */
+  copyNew(list: EntryList, afterPlace: number, limit: number): Promise<void>;
+  deleteOnlyOnDevice(list: EntryList): Promise<void>;
+}
+
+/** What the repository needs from a database. A deletion takes dependent rows along. */
+export interface Tables extends Reader {
+  stage: Stage;
   upsert<Table extends TableName>(table: Table, rows: readonly RowOf[Table][]): Promise<void>;
   delete<Table extends TableName>(table: Table, where: Where<Table>): Promise<void>;
   dayCounts(): Promise<CountsByHabit>;
   /** Brings the day counts in line with the logs, around the logs given or everywhere. */
   recount(around: readonly RowOf['habitLogs'][] | 'everything'): Promise<void>;
+  /** Whether the database itself finds nothing wrong with a table and its indexes. */
+  isSound(table: TableName): Promise<boolean>;
 }
 
 export interface Database {
   /** Both run one job at a time; `write` also undoes a job that fails. */
   read<Result>(job: (tables: Tables) => Promise<Result>): Promise<Result>;
   write<Result>(job: (tables: Tables) => Promise<Result>): Promise<Result>;
+  /** Both drop whatever was staged. */
+  openStage(): Promise<void>;
+  closeStage(): Promise<void>;
   compact(): Promise<void>;
   /** Closes the file for `job`. The next call opens it again. */
   whileClosed(job: () => Promise<void>): Promise<void>;

@@ -30,7 +30,10 @@ describe('export, import and erase', () => {
         await eraseJournal();
         expect(await repository.exportAll()).toEqual(aJournal());
         await replaceJournal(await picked());
-        expect(await repository.exportAll()).toEqual(journal);
+        expect(await repository.exportAll()).toEqual({
+          ...journal,
+          settings: { ...journal.settings, onboarded: true },
+        });
       }),
     );
   });

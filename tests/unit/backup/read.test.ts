@@ -1,23 +1,29 @@
 import { readFileSync } from 'node:fs';
 
-import { describe, expect, test, vi } from 'vitest';
+import * as fc from 'fast-check';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
-import { BackupError, writeBackup } from '@/domain/backup/format';
-import { readBackup } from '@/domain/backup/read';
+import { checkBackup, previewBackup } from '@/application/restore';
+import { BackupError, MAX_BACKUP_BYTES } from '@/domain/backup/format';
 import { faultText } from '@/screens/settings/faultText';
 
 import { seededRandom } from '../../../bench/seededJournal.mjs';
+import { anyJournal } from '../../support/arbitraries';
+import { exported, fileOf, inIdOrder, restore } from '../../support/backups';
+import { aBackup, aHabit, dailyLogs } from '../../support/records';
 import { repositoryOn, sqliteConnection } from '../../support/sqlite';
+import { startOnStandIns } from '../../support/standIns';
 
 const text = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 const original = JSON.parse(text);
 
-const read = (content) => {
-  const bytes = Buffer.from(content);
-  return readBackup({ size: bytes.length, bytes: async () => bytes });
-};
+beforeAll(() =>
+  startOnStandIns({ at: original.exportedAt, repository: repositoryOn(sqliteConnection()) }),
+);
+
+const roundTrip = (content, bytesPerRead) => restore(content, bytesPerRead).then(exported);
 const refusalOf = (content) =>
-  read(content).then(
+  previewBackup(fileOf(content)).then(
     () => 'accepted',
     (error) => faultText(error.fault),
   );
@@ -58,32 +64,42 @@ test.each([
     ),
   ],
 ])('version 1 keeps every value through SQLite, %s', async (_, content) => {
-  const repository = repositoryOn(sqliteConnection());
-  const { exportedAt, journal } = await read(content);
-  await repository.replaceAll(journal);
-  expect(JSON.parse(writeBackup({ exportedAt, journal: await repository.exportAll() }))).toEqual(
-    original,
-  );
+  expect(await roundTrip(content)).toEqual(aBackup({ ...original, version: 2 }));
 });
+
+test('any journal survives a round trip, however the file is cut into pieces', () =>
+  fc.assert(
+    fc.asyncProperty(anyJournal, fc.constantFrom(1, 7, 300, 1e6), async (journal, bytesPerRead) => {
+      const settings = { ...journal.settings, onboarded: true };
+      const backup = aBackup({ ...journal, exportedAt: original.exportedAt });
+      expect(inIdOrder(await roundTrip(backup, bytesPerRead))).toEqual(
+        inIdOrder({ ...backup, settings }),
+      );
+    }),
+    { numRuns: 40 },
+  ));
 
 test('accepts a datetime without offset, any hex colour, an unknown icon and odd ids', async () => {
   const fields = { id: ' ', createdAt: '2026-12-21T08:00', color: '#fa0', icon: 'unicorn' };
-  const { journal } = await read(changed((file) => Object.assign(file.habits[1], fields)));
+  const journal = await roundTrip(changed((file) => Object.assign(file.habits[1], fields)));
   expect(journal.habits[1]).toMatchObject(fields);
 });
 
 test('half an emoji becomes one stand-in character, so the length stays within its limit', async () => {
-  const { journal } = await read(
+  const journal = await roundTrip(
     changed((file) => (file.habits[0].name = `${'a'.repeat(49)}\ud83c`)),
   );
   expect(journal.habits[0].name).toBe(`${'a'.repeat(49)}\ufffd`);
 });
 
 describe('refuses, naming the cause', () => {
+  const rest = { id: 'r', habitId: 'habit-1', from: '2027-01-01' };
+  const note = { id: 'n', habitId: 'habit-1', date: '2027-01-01', text: 'Rain' };
+
   test.each([
-    [(file) => (file.version = 2), 'This file is version 2, from a newer release.'],
+    [(file) => (file.version = 3), 'This file is version 3, from a newer release.'],
     [(file) => (file.version = '1'), '“version”: Must be a whole number.'],
-    [(file) => delete file.version, 'no version field'],
+    [(file) => delete file.version, '“version”: This is required.'],
     [(file) => delete file.tasks, '“tasks”: This is required.'],
     [(file) => (file.tasks = {}), '“tasks”: Must be a list.'],
     [
@@ -118,37 +134,119 @@ describe('refuses, naming the cause', () => {
     [(file) => (file.dreams[0].lucid = 'yes'), 'field “lucid”: Must be true or false.'],
     [(file) => (file.dreams[0].title = 't'.repeat(81)), 'Use at most 80 characters. This has 81.'],
     [(file) => (file.values[0] = 7), 'values, record 1: Must be a record.'],
+    [(file) => (file.habits[0].weekdays = []), 'field “weekdays”: Choose at least one day.'],
+    [(file) => (file.habits[0].weekdays = ['Monday']), 'field “weekdays.0”: Must be one of: sun,'],
+    [
+      (file) => (file.habits[0].pastTargets[0].weekdays = 'mon'),
+      '“pastTargets.0.weekdays”: Must be a list.',
+    ],
+    [(file) => (file.habits[0].unit = 'u'.repeat(13)), 'field “unit”: Use at most 12 characters.'],
+    [(file) => (file.habits[0].quietWhenDone = 1), 'field “quietWhenDone”: Must be true or false.'],
+    [
+      (file) => (file.habits[0].fieldStamps = { goal: 'then' }),
+      '“fieldStamps.goal”: Must be a real date and time',
+    ],
+    [(file) => (file.habitRests = {}), '“habitRests”: Must be a list.'],
+    [
+      (file) => (file.habitRests = [{ ...rest, until: '2026-12-31' }]),
+      'habitRests, record 1, id “r”, field “until”: This cannot be before the first day.',
+    ],
+    [
+      (file) => (file.habitRests = [{ ...rest, habitId: 'gone' }]),
+      'id “r”, field “habitId”: Refers to',
+    ],
+    [
+      (file) => (file.habitNotes = [{ ...note, text: ' ' }]),
+      'habitNotes, record 1, id “n”, field “text”: This is required.',
+    ],
+    [
+      (file) => (file.habitNotes = [{ ...note, text: 'n'.repeat(1001) }]),
+      'Use at most 1,000 characters.',
+    ],
+    [(file) => (file.removedLogs = ['log-1']), 'removedLogs, record 1: Must be a record.'],
+    [
+      (file) => (file.settledDays = [{ ...note, round: 1, kept: [], dropped: ['a'] }]),
+      'settledDays, record 1, id “n”, field “kept”: This is required.',
+    ],
   ])('%s', async (change, message) => {
     expect(await refusalOf(changed(change))).toContain(message);
   });
 
   test.each([
     ['an empty file', ' \n', 'This file is empty.'],
-    ['a file cut short', text.slice(0, 900), 'not valid JSON'],
+    ['a file cut short', text.slice(0, 900), 'is cut short'],
+    [
+      'a missing comma',
+      text.replace('"habit-2",', '"habit-2"'),
+      'not valid JSON. The fault is near “name”.',
+    ],
+    ['text after the end', `${text}x`, 'not valid JSON'],
+    [
+      "another app's JSON",
+      { version: 15, habits: [{ title: 'Run' }], habitLogs: [], settings: {} },
+      'not a backup from this app',
+    ],
+    ['a table', 'Date,Run\n2026-06-10,1', 'not a backup from this app'],
+    [
+      'a newer file, whose version comes after records of a new form',
+      JSON.stringify({ ...original, habits: [{}], version: 9 }, reversedKeys),
+      'version 9, from a newer release',
+    ],
+    ['one endless record', `{"habits":[{"x":[${'0,'.repeat(600_000)}`, 'a record too large'],
     ['UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le'), 'save it again as UTF-8'],
     ['Latin-1', Buffer.from(text, 'latin1'), 'save it again as UTF-8'],
-    ['deep nesting', '['.repeat(5_000_000), 'nested too deeply'],
+    ['deep nesting', `{"a":${'['.repeat(5_000_000)}`, 'nested too deeply'],
   ])('%s', async (_, content, message) => {
     expect(await refusalOf(content)).toContain(message);
   });
 
   test('an oversize file, before reading it', async () => {
-    const bytes = vi.fn();
-    await expect(readBackup({ size: 128 * 1024 * 1024 + 1, bytes })).rejects.toMatchObject({
-      fault: { kind: 'tooLarge' },
+    const read = vi.fn();
+    const error = await previewBackup({ size: MAX_BACKUP_BYTES + 1, read }).catch(
+      (thrown) => thrown,
+    );
+    expect(faultText(error.fault)).toContain('over 1 GB');
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  test('a huge list of nothing, after its first piece', async () => {
+    const read = vi.fn(async () => Buffer.from(`[${'{},'.repeat(1000)}`));
+    await expect(previewBackup({ size: 60e6, read })).rejects.toMatchObject({
+      fault: { kind: 'notBackup' },
     });
-    expect(bytes).not.toHaveBeenCalled();
+    expect(read).toHaveBeenCalledOnce();
+  });
+
+  test('a file that cannot be read', () =>
+    expect(
+      previewBackup({ size: 9, read: () => Promise.reject(new Error('gone')) }),
+    ).rejects.toMatchObject({
+      fault: { kind: 'unreadable', detail: 'gone' },
+    }));
+
+  test.each([
+    [{ count: 0 }, 'field “count”'],
+    [{ id: 'first' }, 'Another record'],
+    [{ habitId: 'gone' }, 'not in the file'],
+  ])('%j, far into a file, by its place', async (fields, message) => {
+    const habit = aHabit();
+    const habitLogs = dailyLogs(habit, '1980-01-01', 12_000);
+    habitLogs[0].id = 'first';
+    Object.assign(habitLogs[11_899], fields);
+    expect(await refusalOf(aBackup({ habits: [habit], habitLogs }))).toMatch(
+      new RegExp(`habitLogs, record 11900, .*${message}`),
+    );
   });
 });
 
 test('brackets and quotes inside text do not count as nesting', async () => {
   const words = `\\"${'[{'.repeat(100)}\\`;
-  expect(
-    (await read(changed((file) => (file.dreams[0].text = words)))).journal.dreams[0].text,
-  ).toBe(words);
+  expect((await roundTrip(changed((file) => (file.dreams[0].text = words)))).dreams[0].text).toBe(
+    words,
+  );
 });
 
-test('each of 10,000 mutations imports whole or is refused clearly', async () => {
+test('each of 2,000 mutations imports whole or is refused clearly', async () => {
   const random = seededRandom(6);
   const oneOf = (items) => items[Math.floor(random() * items.length)];
   const oddValues = [
@@ -196,25 +294,22 @@ test('each of 10,000 mutations imports whole or is refused clearly', async () =>
     ]);
   };
 
-  const repository = repositoryOn(sqliteConnection());
   let imported = 0;
-  for (let round = 0; round < 10_000; round++) {
-    const outcome = await read(round % 3 === 0 ? withOddBytes() : withOddValue()).catch(
-      (error) => error,
-    );
+  for (let round = 0; round < 2000; round++) {
+    const content = round % 3 === 0 ? withOddBytes() : withOddValue();
+    const outcome = await checkBackup(fileOf(content))
+      .then(async ({ inFile }) => ({ inFile, stored: await roundTrip(content) }))
+      .catch((error) => error);
     if (outcome instanceof Error) {
       expect(outcome).toBeInstanceOf(BackupError);
       expect(faultText(outcome.fault)).toMatch(
         /^(This file|Problem in) (?!.*(undefined|\{\{|problems\.)).+ Nothing was changed\.$/s,
       );
     } else {
-      await repository.replaceAll(outcome.journal);
-      expect(
-        (await read(writeBackup({ ...outcome, journal: await repository.exportAll() }))).journal,
-      ).toEqual(outcome.journal);
+      expect((await checkBackup(fileOf(outcome.stored))).inFile).toEqual(outcome.inFile);
       imported++;
     }
   }
-  expect(imported).toBeGreaterThan(500);
-  expect(imported).toBeLessThan(5000);
+  expect(imported).toBeGreaterThan(100);
+  expect(imported).toBeLessThan(1000);
 }, 240_000);

@@ -23,6 +23,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     importance: 'plain',
     archived: 'boolean',
     updatedAt: 'plain',
+    fieldStamps: 'json',
   },
   alignmentRatings: {
     id: 'plain',
@@ -31,6 +32,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     score: 'plain',
     note: 'plain',
     updatedAt: 'plain',
+    fieldStamps: 'json',
   },
   tasks: {
     id: 'plain',
@@ -43,6 +45,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     status: 'plain',
     completedAt: 'plain',
     updatedAt: 'plain',
+    fieldStamps: 'json',
   },
   habits: {
     id: 'plain',
@@ -56,6 +59,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     archived: 'boolean',
     createdAt: 'plain',
     updatedAt: 'plain',
+    fieldStamps: 'json',
     position: 'plain',
     pastTargets: 'json',
     unit: 'plain',
@@ -63,8 +67,22 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     quietWhenDone: 'boolean',
   },
   habitLogs: { id: 'plain', habitId: 'plain', date: 'plain', count: 'plain', createdAt: 'plain' },
-  habitRests: { id: 'plain', habitId: 'plain', from: 'plain', until: 'plain', updatedAt: 'plain' },
-  habitNotes: { id: 'plain', habitId: 'plain', date: 'plain', text: 'plain', updatedAt: 'plain' },
+  habitRests: {
+    id: 'plain',
+    habitId: 'plain',
+    from: 'plain',
+    until: 'plain',
+    updatedAt: 'plain',
+    fieldStamps: 'json',
+  },
+  habitNotes: {
+    id: 'plain',
+    habitId: 'plain',
+    date: 'plain',
+    text: 'plain',
+    updatedAt: 'plain',
+    fieldStamps: 'json',
+  },
   dreams: {
     id: 'plain',
     date: 'plain',
@@ -76,9 +94,21 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     reflection: 'plain',
     createdAt: 'plain',
     updatedAt: 'plain',
+    fieldStamps: 'json',
   },
   dreamElements: { id: 'plain', dreamId: 'plain', kind: 'plain', label: 'plain' },
   dreamEmotions: { id: 'plain', dreamId: 'plain', emotion: 'plain', intensity: 'plain' },
+  removedLogs: { id: 'plain' },
+  removedRests: { id: 'plain' },
+  removedNotes: { id: 'plain' },
+  settledDays: {
+    id: 'plain',
+    habitId: 'plain',
+    date: 'plain',
+    round: 'plain',
+    kept: 'json',
+    dropped: 'json',
+  },
   dreamDrafts: { id: 'plain', form: 'json' },
   moodEntries: {
     id: 'plain',
@@ -88,10 +118,13 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     triggers: 'json',
     note: 'plain',
     updatedAt: 'plain',
+    fieldStamps: 'json',
   },
 };
 
-export const columnsOf = (table: TableName): string[] => Object.keys(COLUMNS[table]);
+const columnsOf = (table: TableName): string[] => Object.keys(COLUMNS[table]);
+export const quotedColumns = (table: TableName): string[] =>
+  columnsOf(table).map((column) => `"${column}"`);
 
 /** SQL for one row as a JSON list of its columns. */
 export function rowAsJson(table: TableName): string {
@@ -99,6 +132,13 @@ export function rowAsJson(table: TableName): string {
     kind === 'json' ? `json("${column}")` : `"${column}"`,
   );
   return `json_array(${cells.join(', ')})`;
+}
+
+/** SQL that inserts the rows which `encodeRows` gives. */
+export function insertFromJson(schema: string, table: TableName): string {
+  const columns = quotedColumns(table);
+  return `INSERT INTO ${schema}."${table}" (${columns.join(', ')})
+    SELECT ${columns.map((_, place) => `value ->> ${place}`).join(', ')} FROM json_each(?) WHERE true`;
 }
 
 export function encodeRows(table: TableName, rows: readonly object[]): string {

@@ -145,7 +145,8 @@ CREATE TABLE habitRests (
   habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
   "from" TEXT NOT NULL CHECK (length("from") = 10),
   until TEXT CHECK (length(until) = 10 AND until >= "from"),
-  updatedAt TEXT
+  updatedAt TEXT,
+  fieldStamps TEXT
 ) STRICT;
 CREATE INDEX habitRestsByHabit ON habitRests (habitId);
 
@@ -154,9 +155,31 @@ CREATE TABLE habitNotes (
   habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
   date TEXT NOT NULL CHECK (length(date) = 10),
   text TEXT NOT NULL CHECK (text <> '' AND length(text) <= 1000),
-  updatedAt TEXT
+  updatedAt TEXT,
+  fieldStamps TEXT
 ) STRICT;
 CREATE INDEX habitNotesByDay ON habitNotes (habitId, date);
+
+ALTER TABLE "values" ADD COLUMN fieldStamps TEXT;
+ALTER TABLE alignmentRatings ADD COLUMN fieldStamps TEXT;
+ALTER TABLE tasks ADD COLUMN fieldStamps TEXT;
+ALTER TABLE habits ADD COLUMN fieldStamps TEXT;
+ALTER TABLE dreams ADD COLUMN fieldStamps TEXT;
+ALTER TABLE moodEntries ADD COLUMN fieldStamps TEXT;
+
+CREATE TABLE removedLogs (id TEXT PRIMARY KEY) STRICT;
+CREATE TABLE removedRests (id TEXT PRIMARY KEY) STRICT;
+CREATE TABLE removedNotes (id TEXT PRIMARY KEY) STRICT;
+
+CREATE TABLE settledDays (
+  id TEXT PRIMARY KEY,
+  habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
+  date TEXT NOT NULL CHECK (length(date) = 10),
+  round INTEGER NOT NULL,
+  kept TEXT NOT NULL CHECK (json_array_length(kept) > 0),
+  dropped TEXT NOT NULL CHECK (json_array_length(dropped) > 0)
+) STRICT;
+CREATE INDEX settledDaysByHabit ON settledDays (habitId);
 `;
 
 /** Entry `n` takes a database from version `n` to `n + 1`. A released entry never changes. */

@@ -3,6 +3,7 @@ import { failAs } from '../errors';
 import type { Database } from '../types';
 import { inTransaction, type Connection } from './connection';
 import { migrate } from './migrations';
+import { closeStage, openStage } from './stage';
 import { sqliteTables } from './tables';
 
 // The cache size is a ceiling (64 MB). Only a large import nears it, and would crawl without it.
@@ -40,6 +41,8 @@ export function createSqliteDatabase(connect: () => Promise<Connection>): Databa
       withConnection((connection) =>
         inTransaction(connection, () => job(sqliteTables(connection))),
       ),
+    openStage: () => withConnection(openStage),
+    closeStage: () => withConnection(closeStage),
     compact: () => withConnection((connection) => connection.execAsync('VACUUM')),
     whileClosed: (job) =>
       inTurn(async () => {
