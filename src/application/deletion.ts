@@ -5,7 +5,7 @@ import type { Removed } from '@/services/repository/types';
 
 import { simpleCommand } from './command';
 import { reloadJournal } from './reload';
-import { showToast } from './toasts';
+import { dismissToastsAbout, showToast } from './toasts';
 
 function bringBack(removed: Removed): Promise<boolean> {
   return simpleCommand(async () => {
@@ -17,7 +17,12 @@ function bringBack(removed: Removed): Promise<boolean> {
 /** Ends a command that removed a record, with a toast whose Undo brings back all that went. */
 export async function offerUndo(removed: Removed, message: string): Promise<void> {
   await reloadJournal();
-  showToast({ message, actions: [{ label: t('common.undo'), run: () => bringBack(removed) }] });
+  dismissToastsAbout(removed.id);
+  showToast({
+    message,
+    about: removed.id,
+    actions: [{ label: t('common.undo'), run: () => bringBack(removed) }],
+  });
 }
 
 export function deleteWithUndo(list: ListName, id: string, message: string): Promise<boolean> {
