@@ -1,20 +1,25 @@
+import { toDay } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
+import { figureChanges } from '@/domain/habits/editing';
 import { habitFromForm, type HabitForm } from '@/domain/habits/form';
 import { inUserOrder, repositioned } from '@/domain/habits/order';
-import { streakChanges, type StreakChange } from '@/domain/habits/streaks';
+import type { StreakChange } from '@/domain/habits/streaks';
 import type { Checked } from '@/domain/records/problems';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { services } from '@/services';
 
 import { lookUp, simpleCommand } from './command';
+import { deleteWithUndo } from './deletion';
 import { askToRemind } from './reminders';
-import { countsOf, findHabit, findValue, historyIn, viewpointOf } from './selectors';
+import { restHabits } from './rests';
+import { findHabit, findValue, historyIn } from './selectors';
 import { useJournal } from './store';
 import { catchUp, edited, now } from './time';
-import { showToast } from './toasts';
+import { dismissToastsAbout, showToast } from './toasts';
 
-async function store(changed: Habit[]): Promise<void> {
+async function writeHabits(edits: Habit[]): Promise<void> {
+  const changed = edits.map((habit) => edited(habit));
   await services.repository.save({ habits: changed });
   useJournal.setState(({ habits }) => ({ habits: inUserOrder(upsertById(habits, changed)) }));
 }
@@ -24,20 +29,15 @@ export function checkHabit(form: HabitForm, id: string): Checked<Habit> {
   const state = useJournal.getState();
   // The linked value may have been deleted while the form was open.
   const valueId = findValue(state, form.valueId)?.id;
-  const context = {
-    id,
-    now: now(),
-    stored: findHabit(state, id),
-    counts: countsOf(state, id),
-    viewpoint: viewpointOf(state),
-  };
-  return habitFromForm({ ...form, valueId }, context);
+  const habit = findHabit(state, id);
+  const stored = habit && { habit, history: historyIn(state, habit) };
+  return habitFromForm({ ...form, valueId }, { id, now: now(), stored });
 }
 
 export function previewHabitEdit(after: Habit): StreakChange[] {
   const state = useJournal.getState();
   const before = findHabit(state, after.id);
-  return before ? streakChanges(after.name, historyIn(state, before), historyIn(state, after)) : [];
+  return before ? figureChanges(after.name, historyIn(state, before), historyIn(state, after)) : [];
 }
 
 export async function saveHabit(
@@ -55,7 +55,7 @@ export async function saveHabit(
       id,
     );
     if (!habit) throw new Error('saveHabit needs a form that passed checkHabit');
-    await store([edited(habit)]);
+    await writeHabits([habit]);
   });
   if (!isStored) return undefined;
   return isRefused ? 'savedWithoutReminder' : 'saved';
@@ -64,23 +64,32 @@ export async function saveHabit(
 function setArchived(id: string, archived: boolean): Promise<boolean> {
   return simpleCommand(async () => {
     const habit = findHabit(useJournal.getState(), id);
-    if (habit) await store([edited({ ...habit, archived })]);
+    if (habit) await writeHabits([{ ...habit, archived }]);
+    dismissToastsAbout(id);
   });
 }
 
 export const restoreHabit = (id: string): Promise<boolean> => setArchived(id, false);
 
+async function restInstead(id: string): Promise<boolean> {
+  return (await restoreHabit(id)) && restHabits([id], toDay(catchUp()));
+}
+
 export async function archiveHabit({ id, name }: Habit): Promise<boolean> {
   if (!(await setArchived(id, true))) return false;
   showToast({
     message: t('habits.archivedToast', { name }),
-    actions: [{ label: t('common.undo'), run: () => restoreHabit(id) }],
+    about: id,
+    actions: [
+      { label: t('habits.restInstead'), run: () => restInstead(id) },
+      { label: t('common.undo'), run: () => restoreHabit(id) },
+    ],
   });
   return true;
 }
 
 export function moveHabit(id: string, step: -1 | 1): Promise<boolean> {
-  return simpleCommand(() => store(repositioned(useJournal.getState().habits, id, step)));
+  return simpleCommand(() => writeHabits(repositioned(useJournal.getState().habits, id, step)));
 }
 
 export function countLogs(habitId: string): Promise<number | undefined> {
@@ -88,11 +97,6 @@ export function countLogs(habitId: string): Promise<number | undefined> {
 }
 
 export function deleteHabit(id: string): Promise<boolean> {
-  return simpleCommand(async () => {
-    await services.repository.remove('habits', id);
-    useJournal.setState(({ habits, counts }) => ({
-      habits: habits.filter((habit) => habit.id !== id),
-      counts: new Map([...counts].filter(([habitId]) => habitId !== id)),
-    }));
-  });
+  const name = findHabit(useJournal.getState(), id)?.name ?? '';
+  return deleteWithUndo('habits', id, t('habits.deleted', { name }));
 }

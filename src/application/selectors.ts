@@ -1,5 +1,6 @@
 import { NO_COUNTS, type DayCounts } from '@/domain/habits/dayCounts';
 import { historyOf, type History, type Viewpoint } from '@/domain/habits/history';
+import { holdsDay } from '@/domain/habits/restEdits';
 import type { Habit, HabitRest, Value } from '@/domain/records/types';
 
 import { useJournal, type JournalState } from './store';
@@ -10,13 +11,16 @@ export const findHabit = (state: JournalState, id: string | undefined): Habit | 
 export const findValue = (state: JournalState, id: string | undefined): Value | undefined =>
   state.values.find((value) => value.id === id);
 
-export const countsOf = (state: JournalState, habitId: string): DayCounts =>
+export const countsOf = (state: Pick<JournalState, 'counts'>, habitId: string): DayCounts =>
   state.counts.get(habitId) ?? NO_COUNTS;
 
 const NO_RESTS: readonly HabitRest[] = [];
 
 export const restsOf = (state: JournalState, habitId: string): readonly HabitRest[] =>
   state.rests.get(habitId) ?? NO_RESTS;
+
+export const isRestingNow = (state: JournalState, habitId: string): boolean =>
+  restsOf(state, habitId).some((rest) => holdsDay(rest, state.today));
 
 export const viewpointOf = ({ today, settings }: JournalState): Viewpoint => ({
   today,

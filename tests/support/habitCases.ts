@@ -15,8 +15,8 @@ export function countsFor(countsByDate) {
   return countLogsByHabit(logs).get('habit') ?? NO_COUNTS;
 }
 
-export const historyFor = ({ habit, countsByDate, today, weekStart = 'mon' }) =>
-  historyOf(habit, countsFor(countsByDate), [], { today: toDay(today), weekStart });
+export const historyFor = ({ habit, countsByDate, rests = [], today, weekStart = 'mon' }) =>
+  historyOf(habit, countsFor(countsByDate), rests, { today: toDay(today), weekStart });
 
 const between = (min, max) => fc.integer({ min, max });
 

@@ -1,4 +1,4 @@
-import { sequence, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { wholePercent } from '../collections';
 import { countOn } from './dayCounts';
 import type { History } from './history';
@@ -41,18 +41,26 @@ export interface CompletionRate {
   percent: number;
 }
 
-/** Over the periods that ended in the last 30 days; `null` when there is none to judge. */
+/** Met ÷ (met + missed) over these periods; `null` when there is none to judge. */
+export function rateOver(history: History, first: number, last: number): CompletionRate | null {
+  const { scale, startDay, firstPeriod, currentPeriod, verdictOf } = history;
+  // A period that began before the habit did counts only if it was met.
+  const firstWhole = scale.firstDayOf(firstPeriod) < startDay ? firstPeriod + 1 : firstPeriod;
+  const end = Math.min(last, currentPeriod);
+  let [met, missed] = [0, 0];
+  for (let index = Math.max(first, firstPeriod); index <= end; index++) {
+    const verdict = verdictOf(index);
+    if (verdict === 'met') met++;
+    else if (verdict === 'missed' && index >= firstWhole) missed++;
+  }
+  const of = met + missed;
+  return of === 0 ? null : { met, of, percent: wholePercent(met, of) };
+}
+
+/** Over the periods that ended in the last 30 days. */
 export function completionRate(history: History): CompletionRate | null {
-  const { scale, today, startDay, firstPeriod, currentPeriod, verdictOf } = history;
-  const isMet = (index: number): boolean => verdictOf(index) === 'met';
-  const earliest = Math.max(scale.indexOf(today - RATE_DAYS), firstPeriod);
-  const judged = sequence(earliest, currentPeriod - 1).filter(
-    (index) =>
-      isMet(index) || (verdictOf(index) === 'missed' && scale.firstDayOf(index) >= startDay),
-  );
-  if (judged.length === 0) return null;
-  const met = judged.filter(isMet).length;
-  return { met, of: judged.length, percent: wholePercent(met, judged.length) };
+  const { scale, today, currentPeriod } = history;
+  return rateOver(history, scale.indexOf(today - RATE_DAYS), currentPeriod - 1);
 }
 
 /** What one day adds to the habit's totals. */

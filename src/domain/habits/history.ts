@@ -1,11 +1,10 @@
-import { sequence, toDay, weekdayOf, type Day, type DayRange, type WeekStart } from '../calendar';
+import { toDay, type Day, type DayRange, type WeekStart } from '../calendar';
 import { rangeOf, scaleOf, type Period, type PeriodScale } from '../periods';
 import { firstLoggedDay, type DayCounts } from './dayCounts';
-import type { Habit, HabitRest } from '../records/types';
-import { WEEKDAYS } from '../records/vocabulary';
+import { goalsOf, type HabitGoal } from './goals';
+import { restDaysOf, type RestSpan } from './restDays';
 
-export type HabitGoal = Pick<Habit, 'period' | 'target' | 'weekdays' | 'pastTargets' | 'createdAt'>;
-export type Rests = readonly Pick<HabitRest, 'from' | 'until'>[];
+export type Rests = readonly RestSpan[];
 
 /** The two things outside a habit that its figures depend on. */
 export interface Viewpoint {
@@ -29,18 +28,19 @@ export interface History extends Viewpoint {
   lastPastTargetPeriod: number;
   rangeOf(index: number): DayRange;
   targetOf(index: number): number;
+  /** The logs that keep a period from being missed: its target, less the share of its days off. */
+  neededIn(index: number): number;
   progressOf(index: number): number;
   isResting(day: Day): boolean;
+  /** The last day of the unbroken rest that holds `day`, or `Infinity` if it lasts until resumed. */
+  restEndFrom(day: Day): Day | undefined;
   /** In a rest, or not one of the habit's weekdays. */
   isOff(day: Day): boolean;
   verdictOf(index: number): Verdict;
 }
 
-/** The last period judged by a target that holds through `until`. */
-function lastPeriodThrough(until: Day, period: Period, scale: PeriodScale): number {
-  // A week goes by its fourth day, so that a new week start moves no week to another target.
-  return period === 'weekly' ? scale.indexOf(until - 3) : scale.indexOf(until + 1) - 1;
-}
+// Added before `% 7`, which would give a negative for a day before 1970.
+const WHOLE_WEEKS = 7 * 10_000;
 
 export function historyOf(
   habit: HabitGoal,
@@ -48,59 +48,51 @@ export function historyOf(
   rests: Rests,
   { today, weekStart }: Viewpoint,
 ): History {
-  const { period, target } = habit;
+  const { period } = habit;
+  const isDaily = period === 'daily';
   const scale = scaleOf(period, weekStart);
   const currentPeriod = scale.indexOf(today);
   const startDay = Math.min(toDay(habit.createdAt), firstLoggedDay(counts) ?? Infinity, today);
-  const pastTargets = (habit.pastTargets ?? []).map((entry) => ({
-    lastPeriod: lastPeriodThrough(toDay(entry.until), period, scale),
-    target: entry.target,
-    weekdays: entry.weekdays,
-  }));
-
-  const targetOf = (index: number): number => {
-    for (let place = 0; place < pastTargets.length; place++) {
-      const entry = pastTargets[place];
-      if (entry && index <= entry.lastPeriod) return entry.target;
-    }
-    return target;
-  };
-
+  const { own, lastPastPeriod, goalOf } = goalsOf(habit, scale);
+  const { target: ownTarget, offWeekdays: ownOffWeekdays } = own;
+  const { firstDay: firstRestDay, marks, endlessFrom } = restDaysOf(rests);
   const { firstDay, counts: perDay } = counts;
   // Logs dated after today, as after flying west, wait for their date.
-  const countedDays = Math.min(perDay.length, today - firstDay + 1);
-  const loggedOnDay = (day: Day): number => {
-    const place = day - firstDay;
-    return place >= 0 && place < countedDays ? (perDay[place] ?? 0) : 0;
-  };
-  const loggedInSpan = (index: number): number => {
-    const end = scale.firstDayOf(index + 1);
-    let total = 0;
-    for (let day = scale.firstDayOf(index); day < end; day++) total += loggedOnDay(day);
-    return total;
-  };
-  const loggedIn = period === 'daily' ? loggedOnDay : loggedInSpan;
+  const lastDay = Math.min(firstDay + perDay.length - 1, today);
 
-  const restRanges = rests.map(({ from, until }) => ({
-    first: toDay(from),
-    last: until ? toDay(until) : Infinity,
-  }));
+  function loggedIn(index: number): number {
+    const last = Math.min(scale.firstDayOf(index + 1) - 1, lastDay);
+    let total = 0;
+    for (let day = Math.max(scale.firstDayOf(index), firstDay); day <= last; day++)
+      total += perDay[day - firstDay] ?? 0;
+    return total;
+  }
+
   const isResting = (day: Day): boolean =>
-    restRanges.some(({ first, last }) => first <= day && day <= last);
-  const isOff = (day: Day): boolean => {
-    const { weekdays } = pastTargets.find(({ lastPeriod }) => day <= lastPeriod) ?? habit;
-    const isOffWeekday =
-      period === 'daily' && weekdays?.every((name) => name !== WEEKDAYS[weekdayOf(day)]);
-    return isOffWeekday || isResting(day);
-  };
-  const isExcused = (index: number): boolean => {
-    const days = sequence(scale.firstDayOf(index), scale.firstDayOf(index + 1) - 1);
-    const daysOn = days.filter((day) => !isOff(day)).length;
-    return (
-      daysOn < days.length &&
-      loggedIn(index) >= Math.floor((targetOf(index) * daysOn) / days.length)
-    );
-  };
+    day >= endlessFrom || (day >= firstRestDay && marks[day - firstRestDay] === 1);
+
+  function isOff(day: Day): boolean {
+    const offWeekdays = day > lastPastPeriod ? ownOffWeekdays : goalOf(day).offWeekdays;
+    return (offWeekdays & (1 << (((day + WHOLE_WEEKS) | 0) % 7))) !== 0 || isResting(day);
+  }
+
+  function neededIn(index: number): number {
+    const { first, last } = rangeOf(scale, index);
+    let daysOn = 0;
+    for (let day = first; day <= last; day++) if (!isOff(day)) daysOn++;
+    return Math.floor((goalOf(index).target * daysOn) / (last - first + 1));
+  }
+
+  // A streak asks this of every day, and on Hermes a call costs more than all the rest of it.
+  function verdictOf(index: number): Verdict {
+    const logged =
+      isDaily && index >= firstDay && index <= lastDay
+        ? (perDay[index - firstDay] ?? 0)
+        : loggedIn(index);
+    if (logged >= (index > lastPastPeriod ? ownTarget : goalOf(index).target)) return 'met';
+    if (index >= currentPeriod) return 'open';
+    return (isDaily ? isOff(index) : logged >= neededIn(index)) ? 'excused' : 'missed';
+  }
 
   return {
     today,
@@ -111,17 +103,19 @@ export function historyOf(
     startDay,
     firstPeriod: scale.indexOf(startDay),
     currentPeriod,
-    lastPastTargetPeriod: pastTargets.at(-1)?.lastPeriod ?? -Infinity,
+    lastPastTargetPeriod: lastPastPeriod,
     rangeOf: (index) => rangeOf(scale, index),
-    targetOf,
-    progressOf: (index) =>
-      period === 'daily' ? Math.min(loggedIn(index), targetOf(index)) : loggedIn(index),
+    targetOf: (index) => goalOf(index).target,
+    neededIn,
+    progressOf: (index) => Math.min(loggedIn(index), isDaily ? goalOf(index).target : Infinity),
     isResting,
-    isOff,
-    verdictOf(index) {
-      if (loggedIn(index) >= targetOf(index)) return 'met';
-      if (index >= currentPeriod) return 'open';
-      return isExcused(index) ? 'excused' : 'missed';
+    restEndFrom(day) {
+      if (!isResting(day)) return undefined;
+      let last = day;
+      while (last < endlessFrom && isResting(last + 1)) last++;
+      return last < endlessFrom ? last : Infinity;
     },
+    isOff,
+    verdictOf,
   };
 }

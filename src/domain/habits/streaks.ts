@@ -5,60 +5,86 @@ export interface Run extends DayRange {
   length: number;
 }
 
-/** The met periods since the last missed one. */
-export function currentStreak({ firstPeriod, currentPeriod, verdictOf }: History): number {
-  let length = 0;
-  for (let index = currentPeriod; index >= firstPeriod; index--) {
-    const verdict = verdictOf(index);
-    if (verdict === 'missed') break;
-    if (verdict === 'met') length++;
-  }
-  return length;
+/** The periods after one that was missed, and how many of them were met. */
+interface Stretch {
+  after: number;
+  through: number;
+  length: number;
 }
 
-function eachRun(
-  { firstPeriod, currentPeriod, verdictOf }: History,
-  visit: (length: number, firstMet: number, lastMet: number) => void,
-): void {
-  let [length, firstMet, lastMet] = [0, 0, 0];
-  for (let index = firstPeriod; index <= currentPeriod; index++) {
-    const verdict = verdictOf(index);
-    if (verdict === 'met') {
-      if (length++ === 0) firstMet = index;
-      lastMet = index;
-    } else if (verdict === 'missed' && length > 0) {
-      visit(length, firstMet, lastMet);
-      length = 0;
-    }
+function stretchThrough(
+  { firstPeriod, verdictOf }: Pick<History, 'firstPeriod' | 'verdictOf'>,
+  through: number,
+): Stretch {
+  let after = through;
+  let length = 0;
+  for (; after >= firstPeriod; after--) {
+    const verdict = verdictOf(after);
+    if (verdict === 'met') length++;
+    else if (verdict === 'missed') break;
   }
-  if (length > 0) visit(length, firstMet, lastMet);
+  return { after, through, length };
 }
+
+// A habit's page reads its current and best streak, and its milestone, from one history.
+const latestStretches = new WeakMap<History, Stretch>();
+
+function latestStretch(history: History): Stretch {
+  const stretch = latestStretches.get(history) ?? stretchThrough(history, history.currentPeriod);
+  latestStretches.set(history, stretch);
+  return stretch;
+}
+
+/** The met periods since the last missed one. */
+export const currentStreak = (history: History): number => latestStretch(history).length;
 
 export function bestStreak(history: History): number {
-  let best = 0;
-  eachRun(history, (length) => {
-    if (length > best) best = length;
-  });
+  const { firstPeriod, verdictOf } = history;
+  let { after: miss, length: best } = latestStretch(history);
+  // No longer run fits between two misses that are close together, so what lies there is skipped.
+  while (miss - best > firstPeriod) {
+    let earlier = miss - best - 1;
+    while (earlier < miss && verdictOf(earlier) !== 'missed') earlier++;
+    if (earlier === miss) {
+      const stretch = stretchThrough(history, miss - 1);
+      best = Math.max(best, stretch.length);
+      earlier = stretch.after;
+    }
+    miss = earlier;
+  }
   return best;
 }
 
-/** Longest first; of equal runs, the later one. */
-export function longestRuns(history: History, limit: number): Run[] {
-  const runs: { length: number; firstMet: number; lastMet: number }[] = [];
-  eachRun(history, (length, firstMet, lastMet) => runs.push({ length, firstMet, lastMet }));
-  return runs
-    .sort((a, b) => b.length - a.length || b.lastMet - a.lastMet)
+/** A run is dated from its first met period to its last. */
+function runIn({ verdictOf, rangeOf, today }: History, { after, through, length }: Stretch): Run {
+  let [firstMet, lastMet] = [after + 1, through];
+  while (firstMet < through && verdictOf(firstMet) !== 'met') firstMet++;
+  while (lastMet > firstMet && verdictOf(lastMet) !== 'met') lastMet--;
+  return { length, first: rangeOf(firstMet).first, last: Math.min(rangeOf(lastMet).last, today) };
+}
+
+/** Longest first; of equal runs, the later one. `within` cuts them to a range of periods. */
+export function longestRuns(
+  history: History,
+  limit: number,
+  within = { first: -Infinity, last: Infinity },
+): Run[] {
+  const firstPeriod = Math.max(history.firstPeriod, within.first);
+  const stretches: Stretch[] = [];
+  for (let through = Math.min(history.currentPeriod, within.last); through >= firstPeriod;) {
+    const stretch = stretchThrough({ firstPeriod, verdictOf: history.verdictOf }, through);
+    if (stretch.length > 0) stretches.push(stretch);
+    through = stretch.after - 1;
+  }
+  return stretches
+    .sort((a, b) => b.length - a.length || b.through - a.through)
     .slice(0, limit)
-    .map(({ length, firstMet, lastMet }) => ({
-      length,
-      first: history.rangeOf(firstMet).first,
-      last: Math.min(history.rangeOf(lastMet).last, history.today),
-    }));
+    .map((stretch) => runIn(history, stretch));
 }
 
 export interface StreakChange {
   name: string;
-  figure: 'current' | 'best';
+  figure: 'current' | 'best' | 'total';
   before: { length: number; period: History['period'] };
   after: { length: number; period: History['period'] };
 }

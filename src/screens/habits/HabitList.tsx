@@ -8,6 +8,7 @@ import { OverviewButton } from '@/screens/shared/OverviewButton';
 
 import { HabitRow } from './components/HabitRow';
 import { showReorder } from './components/ReorderSheet';
+import { showBreak } from './rests/BreakSheet';
 
 export function HabitList(): ReactElement {
   const habits = useJournal((state) => state.habits);
@@ -15,7 +16,10 @@ export function HabitList(): ReactElement {
   const actions = (
     <>
       {activeCount > 0 && (
-        <OverviewButton tab="habits" icon="calendar-outline" label={t('overview.open')} />
+        <OverviewButton tab="habits" icon="stats-chart" label={t('overview.open')} />
+      )}
+      {activeCount > 0 && (
+        <IconButton icon="pause" label={t('rests.takeBreak')} onPress={() => showBreak()} />
       )}
       {activeCount > 1 && (
         <IconButton icon="swap-vertical" label={t('habits.reorder')} onPress={showReorder} />

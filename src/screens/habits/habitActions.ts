@@ -6,6 +6,8 @@ import { closeRecord } from '@/navigation/actions';
 import { confirmDelete } from '@/screens/shared/confirmDelete';
 import { archiveOrRestoreAction, deleteAction } from '@/screens/shared/menuActions';
 
+import { showBreak } from './rests/BreakSheet';
+
 async function askToDelete({ id, name }: Habit): Promise<void> {
   const count = await countLogs(id);
   if (count === undefined) return;
@@ -14,11 +16,18 @@ async function askToDelete({ id, name }: Habit): Promise<void> {
 }
 
 async function archive(habit: Habit): Promise<void> {
-  if (await archiveHabit(habit)) closeRecord('habits', habit.id);
+  if (await closeRecord('habits', habit.id)) await archiveHabit(habit);
 }
+
+export const breakAction = ({ id }: Habit): MenuAction => ({
+  label: t('rests.takeBreak'),
+  icon: 'pause',
+  run: () => showBreak([id]),
+});
 
 export function habitActions(habit: Habit): MenuAction[] {
   return [
+    ...(habit.archived ? [] : [breakAction(habit)]),
     archiveOrRestoreAction(
       habit.archived,
       () => archive(habit),

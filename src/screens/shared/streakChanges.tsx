@@ -10,7 +10,9 @@ import { lengthText } from '@/screens/habits/wording';
 
 function changeText({ figure, before, after }: StreakChange): string {
   const size = ({ length, period }: StreakChange['before']): string =>
-    before.period === after.period ? String(length) : lengthText(period, length);
+    figure === 'total' || before.period === after.period
+      ? String(length)
+      : lengthText(period, length);
   return t(`streakChanges.${figure}`, { before: size(before), after: size(after) });
 }
 
@@ -27,13 +29,17 @@ export function StreakChanges({ changes }: { changes: StreakChange[] }): ReactEl
   );
 }
 
-/** Asks only when some streak would change. */
-export async function confirmStreakChanges(changes: StreakChange[]): Promise<boolean> {
-  if (changes.length === 0) return true;
+/** Asks only when some figure would change, or earlier targets would be lost. */
+export async function confirmStreakChanges(
+  changes: StreakChange[],
+  dropsTargets = false,
+): Promise<boolean> {
+  if (changes.length === 0 && !dropsTargets) return true;
+  const movesStreak = changes.some(({ figure }) => figure !== 'total');
   const wording = {
-    title: t('streakChanges.title'),
-    body: t('streakChanges.body'),
-    details: <StreakChanges changes={changes} />,
+    title: t(movesStreak ? 'streakChanges.title' : 'streakChanges.pastTitle'),
+    body: t(dropsTargets ? 'streakChanges.dropsTargets' : 'streakChanges.body'),
+    details: changes.length > 0 && <StreakChanges changes={changes} />,
   };
   return confirm(wording, t('streakChanges.confirm'), 'primary');
 }

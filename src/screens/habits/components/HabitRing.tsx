@@ -39,7 +39,8 @@ export function HabitRing({
   size = TOUCH_TARGET,
 }: Props): ReactElement {
   const color = useHabitColor(habit.color);
-  const { track } = usePalette();
+  const { track, card } = usePalette();
+  const icon = <HabitIcon habit={habit} size={Math.round(size * 0.44)} isOnFill={isMet} />;
   // A ring that was already full when it appeared has nothing to celebrate.
   const [wasUnmet, setWasUnmet] = useState(!isMet);
   if (!isMet && !wasUnmet) setWasUnmet(true);
@@ -47,13 +48,16 @@ export function HabitRing({
   if (!isMet) {
     return (
       <ProgressRing share={progress / target} size={size} color={color} trackColor={track}>
-        <HabitIcon habit={habit} size={Math.round(size * 0.44)} />
+        {icon}
       </ProgressRing>
     );
   }
   const disc = (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
-      <Icon name="checkmark" size={Math.round(size * 0.55)} tone="onAccent" />
+      {icon}
+      <View style={[styles.disc, styles.tick, { backgroundColor: color, borderColor: card }]}>
+        <Icon name="checkmark" size={12} tone="onAccent" />
+      </View>
     </View>
   );
   return wasUnmet ? <Flourish>{disc}</Flourish> : disc;
@@ -61,4 +65,5 @@ export function HabitRing({
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  tick: { position: 'absolute', right: -3, bottom: -3, width: 19, height: 19, borderWidth: 2 },
 });

@@ -11,11 +11,11 @@ import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { showRecord } from '@/navigation/actions';
 
-import { tapHabit } from '../dayLog/tapHabit';
+import { opensDayLog, tapHabit } from '../dayLog/tapHabit';
 import { habitActions } from '../habitActions';
-import { lengthText, progressText, statusSpoken } from '../wording';
+import { habitSpoken, lengthText, statusText } from '../wording';
 import { HabitRing } from './HabitRing';
-import { ProgressLine } from './ProgressLine';
+import { StatusLine } from './StatusLine';
 
 const BADGE_FROM_ROOM = 310;
 
@@ -25,7 +25,8 @@ interface Props {
 }
 
 export const HabitRow = memo(function HabitRow({ habit, isSelected }: Props): ReactElement {
-  const status = statusOf(useHistory(habit));
+  const history = useHistory(habit);
+  const status = statusOf(history);
   const hasBadge = useTextRoom() >= BADGE_FROM_ROOM;
   const { id, name, period, archived } = habit;
   const ring = (
@@ -33,6 +34,7 @@ export const HabitRow = memo(function HabitRow({ habit, isSelected }: Props): Re
       label={t(status.isLoggedToday ? 'habits.openLog' : 'habits.checkIn', { name })}
       disabled={archived}
       onPress={() => tapHabit(habit)}
+      {...opensDayLog(habit)}
     >
       <HabitRing habit={habit} standing={status} />
     </Touchable>
@@ -41,14 +43,14 @@ export const HabitRow = memo(function HabitRow({ habit, isSelected }: Props): Re
     <SwipeRowCard
       testID={`habit-row-${id}`}
       title={name}
-      label={statusSpoken(habit, status)}
+      label={habitSpoken(habit, history)}
       isCurrent={isSelected}
       leading={ring}
       actions={habitActions(habit)}
       onPress={() => showRecord('habits', id)}
     >
-      <Titles title={name}>
-        <ProgressLine text={progressText(period, status)} streak={hasBadge ? 0 : status.streak} />
+      <Titles title={name} subtitle={hasBadge ? statusText(habit, history) : undefined}>
+        {!hasBadge && <StatusLine habit={habit} history={history} />}
       </Titles>
       {hasBadge && (
         <Badge

@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { moveHabit } from '@/application/habits';
 import { activeHabits } from '@/application/selectors';
 import { useJournal } from '@/application/store';
-import { Button } from '@/components/common/Button';
 import { useCardStyles } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Stack';
@@ -21,24 +20,21 @@ function ReorderSheet({ onClose }: { onClose(): void }): ReactElement {
   const card = useCardStyles();
   const habits = useJournal(useShallow(activeHabits));
   return (
-    <Sheet
-      title={t('habits.reorder')}
-      subtitle={t('habits.reorderBody')}
-      onClose={onClose}
-      footer={<Button kind="secondary" label={t('common.close')} onPress={onClose} />}
-    >
+    <Sheet title={t('habits.reorder')} subtitle={t('habits.reorderBody')} onClose={onClose}>
       <Column gap="sm">
         {habits.map((habit, place) => (
           <Row key={habit.id} style={[card.surface, styles.row]}>
             <HabitIcon habit={habit} />
             <Titles title={habit.name} />
             <IconButton
+              repeats
               icon="arrow-up"
               label={t('habits.moveUp', { name: habit.name })}
               disabled={place === 0}
               onPress={() => moveHabit(habit.id, -1)}
             />
             <IconButton
+              repeats
               icon="arrow-down"
               label={t('habits.moveDown', { name: habit.name })}
               disabled={place === habits.length - 1}

@@ -1,80 +1,65 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
-import { addLog } from '@/application/logs';
-import { useHistory } from '@/application/selectors';
-import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
-import { Column, Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
+import { findHabit, useHistory } from '@/application/selectors';
+import { useJournal } from '@/application/store';
+import { catchUp } from '@/application/time';
+import { Note } from '@/components/common/Note';
 import { present } from '@/components/overlays/overlays';
 import { Sheet } from '@/components/overlays/Sheet';
-import { EARLIEST_DAY, type Day } from '@/domain/calendar';
-import { countOn } from '@/domain/habits/dayCounts';
+import { EARLIEST_DAY, toDay, type Day } from '@/domain/calendar';
 import { standingOn } from '@/domain/habits/figures';
-import { logRefusal } from '@/domain/habits/logging';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
-import { dayHeading } from '@/i18n/dates';
 
-import { progressText } from '../wording';
+import { HabitRing } from '../components/HabitRing';
+import { DayNotes, type NotesHandle } from '../notes/DayNotes';
+import { RestDaySwitch } from '../rests/RestDaySwitch';
+import { progressOn } from '../wording';
+import { AddAmount } from './AddAmount';
 import { DayLogEntries } from './DayLogEntries';
+import { DayStepper } from './DayStepper';
 
 interface Props {
-  habit: Habit;
+  opened: Habit;
   firstShown: Day;
   onClose(): void;
 }
 
-function DayLogSheet({ habit, firstShown, onClose }: Props): ReactElement {
+function DayLogSheet({ opened, firstShown, onClose }: Props): ReactElement {
+  const habit = useJournal((state) => findHabit(state, opened.id)) ?? opened;
   const [day, setDay] = useState(firstShown);
   const history = useHistory(habit);
-  const { today, scale, currentPeriod, counts } = history;
-  const footer = (
-    <>
-      <Button
-        icon="add"
-        label={t(countOn(counts, day) > 0 ? 'log.addAnother' : 'log.addFirst')}
-        disabled={logRefusal(history, day) !== undefined}
-        onPress={() => addLog(habit.id, day)}
-      />
-      <Button kind="secondary" label={t('common.close')} onPress={onClose} />
-    </>
-  );
+  const { today } = history;
+  const notes = useRef<NotesHandle>(null);
+
+  const leaveDay = (leave: () => void): void =>
+    notes.current ? notes.current.whenSafe(leave) : leave();
+  const stepBy = (step: number): void =>
+    setDay((shown) => Math.min(today, Math.max(EARLIEST_DAY, shown + step)));
+
   return (
     <Sheet
       title={habit.name}
-      subtitle={progressText(
-        habit.period,
-        standingOn(history, day),
-        scale.indexOf(day) !== currentPeriod,
-      )}
-      onClose={onClose}
-      footer={footer}
+      subtitle={progressOn(habit, history, day)}
+      leading={<HabitRing key={day} habit={habit} standing={standingOn(history, day)} />}
+      onClose={() => leaveDay(onClose)}
     >
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('log.previousDay')}
-          disabled={day <= EARLIEST_DAY}
-          onPress={() => setDay(day - 1)}
-        />
-        <Column grow>
-          <Text variant="label" centered aria-live="polite">
-            {dayHeading(day, today)}
-          </Text>
-        </Column>
-        <IconButton
-          icon="chevron-forward"
-          label={t('log.nextDay')}
-          disabled={day >= today}
-          onPress={() => setDay(day + 1)}
-        />
-      </Row>
+      <DayStepper day={day} today={today} onStep={(step) => leaveDay(() => stepBy(step))} />
       <DayLogEntries habit={habit} day={day} today={today} />
+      {habit.archived ? (
+        <Note text={t('log.archived')} />
+      ) : (
+        <>
+          <AddAmount key={day} habit={habit} history={history} day={day} />
+          <RestDaySwitch habit={habit} history={history} day={day} />
+        </>
+      )}
+      <DayNotes key={day} ref={notes} habitId={habit.id} day={day} />
     </Sheet>
   );
 }
 
-export function showDayLog(habit: Habit, day: Day): void {
-  present((close) => <DayLogSheet habit={habit} firstShown={day} onClose={close} />);
+/** Opens on today unless a day is given. */
+export function showDayLog(habit: Habit, day: Day = toDay(catchUp())): void {
+  present((close) => <DayLogSheet opened={habit} firstShown={day} onClose={close} />);
 }

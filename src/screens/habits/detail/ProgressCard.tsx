@@ -2,70 +2,62 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addLog } from '@/application/logs';
+import { resumeHabits } from '@/application/rests';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { useTextRoom } from '@/components/layout/pane';
-import { weekdayOf } from '@/domain/calendar';
-import { statusOf, type HabitStatus } from '@/domain/habits/figures';
+import { standingOn } from '@/domain/habits/figures';
 import type { History } from '@/domain/habits/history';
 import { logRefusal } from '@/domain/habits/logging';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
-import { dayAndMonth, relativeDay, weekdayName } from '@/i18n/dates';
 import { inLine } from '@/i18n/phrases';
 import { space } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 
 import { HabitRing } from '../components/HabitRing';
-import { lengthText, progressText } from '../wording';
+import { showDayLog } from '../dayLog/DayLogSheet';
+import { opensDayLog } from '../dayLog/tapHabit';
+import { comingGoalText, outlookText } from '../outlook';
+import { statusText } from '../wording';
 
 const LONG_LABEL_FROM_ROOM = 440;
 
-/** "1 more by Sunday makes it 10 weeks" */
-function whatIsLeft(history: History, { progress, target, isMet, streak }: HabitStatus): string {
-  const { period, today, currentPeriod } = history;
-  if (isMet) return t(`detail.met.${period}`);
-  const { last } = history.rangeOf(currentPeriod);
-  const day = period === 'weekly' ? weekdayName(weekdayOf(last), 'long') : dayAndMonth(last, today);
-  const left = t(`detail.left.${last === today ? 'daily' : period}`, {
-    left: target - progress,
-    day,
-  });
-  return streak > 0
-    ? t('detail.leftMakes', { left, length: lengthText(period, streak + 1) })
-    : left;
-}
-
 export function ProgressCard({ habit, history }: { habit: Habit; history: History }): ReactElement {
-  const { today, lastPastTargetPeriod, currentPeriod } = history;
-  const status = statusOf(history);
+  const { today } = history;
   const isRoomy = useTextRoom() >= LONG_LABEL_FROM_ROOM;
-  const comingTarget =
-    lastPastTargetPeriod >= currentPeriod &&
-    status.target !== habit.target &&
-    t('detail.newTarget', {
-      target: habit.target,
-      day: relativeDay(history.rangeOf(lastPastTargetPeriod + 1).first, today),
-    });
-
   return (
     <Card style={styles.card}>
-      <HabitRing habit={habit} standing={status} size={56} />
+      <Touchable label={t('log.open')} onPress={() => showDayLog(habit)}>
+        <HabitRing habit={habit} standing={standingOn(history, today)} size={56} />
+      </Touchable>
       <View style={[styles.words, { flexBasis: 90 * useTextScale() }]}>
-        <Text variant="heading">{progressText(habit.period, status)}</Text>
+        <Text variant="heading">{statusText(habit, history)}</Text>
         <Text variant="caption" tone="secondary">
-          {inLine(whatIsLeft(history, status), comingTarget)}
+          {inLine(outlookText(history), comingGoalText(habit, history))}
         </Text>
       </View>
-      {/* It stays in place at the daily cap, so that one tap too many does nothing. */}
-      <Button
-        icon="add"
-        label={t('detail.logToday')}
-        caption={isRoomy ? undefined : t('detail.log')}
-        disabled={logRefusal(history, today) !== undefined}
-        onPress={() => addLog(habit.id)}
-      />
+      {history.isResting(today) ? (
+        <Button
+          key="resume"
+          kind="secondary"
+          label={t('rests.resume')}
+          onPress={() => resumeHabits([habit.id])}
+        />
+      ) : (
+        // It stays in place at the daily cap, so that one tap too many does nothing.
+        <Button
+          repeats={habit.period === 'daily'}
+          icon="add"
+          label={t('outlook.logToday')}
+          caption={isRoomy ? undefined : t('outlook.log')}
+          disabled={logRefusal(history, today) !== undefined}
+          onPress={() => addLog(habit.id)}
+          {...opensDayLog(habit)}
+        />
+      )}
     </Card>
   );
 }

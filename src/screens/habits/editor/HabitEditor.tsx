@@ -14,11 +14,12 @@ import { ColorField, IconField } from './LookFields';
 import { ReminderField } from './ReminderField';
 import { TargetField } from './TargetField';
 import { useHabitForm } from './useHabitForm';
+import { WeekdaysField } from './WeekdaysField';
 
 export function HabitEditor({ habit }: { habit?: Habit }): ReactElement {
   const form = useHabitForm(habit);
   const { period, color } = form.values;
-  const valueOptions = useValueOptions(habit?.valueId);
+  const valueOptions = useValueOptions(habit?.valueId, form.values.valueId);
   return (
     <EditorPage title={t(habit ? 'habitEditor.editTitle' : 'habitEditor.newTitle')} form={form}>
       <TextField
@@ -34,7 +35,8 @@ export function HabitEditor({ habit }: { habit?: Habit }): ReactElement {
         labelOf={(option) => t(`habitEditor.periods.${option}`)}
         {...form.field('period')}
       />
-      <TargetField label={t(`habitEditor.target.${period}`)} {...form.field('target')} />
+      {period === 'daily' && <WeekdaysField {...form.field('weekdays')} />}
+      <TargetField form={form} />
       {habit && <GoalChangeNote habit={habit} form={form} />}
       <IconField color={color} {...form.field('icon')} />
       <ColorField {...form.field('color')} />
@@ -45,7 +47,7 @@ export function HabitEditor({ habit }: { habit?: Habit }): ReactElement {
           {...form.field('valueId')}
         />
       )}
-      <ReminderField {...form.field('reminderTime')} />
+      <ReminderField habitId={habit?.id} form={form} />
     </EditorPage>
   );
 }

@@ -35,6 +35,14 @@ const ICONS = [
   'paw',
   'code-slash',
   'star',
+  'ban',
+  'hand-left',
+  'logo-no-smoking',
+  'wine',
+  'cafe',
+  'fast-food',
+  'phone-portrait',
+  'cart',
 ] as const;
 const COLOR_NAMES = Object.keys(HABIT_COLORS) as (keyof typeof HABIT_COLORS)[];
 

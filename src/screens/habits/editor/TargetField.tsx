@@ -1,43 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Stack';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { TextBox } from '@/components/forms/TextField';
-import type { Field } from '@/components/forms/useForm';
+import { TextField } from '@/components/forms/TextField';
+import type { Form } from '@/components/forms/useForm';
+import type { HabitForm } from '@/domain/habits/form';
 import { MAX_TARGET } from '@/domain/records/vocabulary';
 import { t } from '@/i18n';
+import { useTextScale } from '@/theme/textScale';
 
-export function TargetField({ label, ...field }: Field<string> & { label: string }): ReactElement {
-  const target = Math.round(Number(field.value)) || 0;
-  const stepBy = (step: number): void =>
-    field.onChange(String(Math.min(MAX_TARGET, Math.max(1, target + step))));
+import { CountStepper, STEPPER_WIDTH } from '../components/CountStepper';
+
+const UNIT_WIDTH = 96;
+
+/** The target and, beside it, what it counts: "20" "pages". */
+export function TargetField({ form }: { form: Form<HabitForm> }): ReactElement {
+  const label = t(`habitEditor.target.${form.values.period}`);
+  const target = form.field('target');
   return (
-    <FieldFrame label={label} error={field.error}>
-      <Row>
-        <IconButton
-          icon="remove"
-          label={t('forms.fewer')}
-          disabled={target <= 1}
-          onPress={() => stepBy(-1)}
+    <Row wrap gap="snug" style={styles.row}>
+      <View style={styles.target}>
+        <FieldFrame label={label} error={target.error} attention={target.attention}>
+          <CountStepper label={label} most={MAX_TARGET} {...target} />
+        </FieldFrame>
+      </View>
+      <View style={[styles.unit, { flexBasis: UNIT_WIDTH * useTextScale() }]}>
+        <TextField
+          label={t('habitEditor.unit')}
+          placeholder={t('habitEditor.unitPlaceholder')}
+          autoCapitalize="none"
+          returnKeyType="done"
+          {...form.field('unit')}
         />
-        <TextBox
-          label={label}
-          inputMode="numeric"
-          selectTextOnFocus
-          style={styles.box}
-          {...field}
-        />
-        <IconButton
-          icon="add"
-          label={t('forms.greater')}
-          disabled={target >= MAX_TARGET}
-          onPress={() => stepBy(1)}
-        />
-      </Row>
-    </FieldFrame>
+      </View>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ box: { width: 88, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  target: { width: STEPPER_WIDTH },
+  unit: { flexGrow: 1, flexShrink: 1 },
+});

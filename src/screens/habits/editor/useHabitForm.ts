@@ -7,6 +7,7 @@ import { useJournal } from '@/application/store';
 import { useForm, type Form } from '@/components/forms/useForm';
 import { confirm } from '@/components/overlays/ask';
 import { habitToForm, type HabitForm } from '@/domain/habits/form';
+import { weekdaysOf } from '@/domain/habits/weekdays';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { showRecord } from '@/navigation/actions';
@@ -24,9 +25,12 @@ function blankForm(): HabitForm {
     color: light,
     period: 'daily',
     target: '1',
+    unit: '',
+    weekdays: weekdaysOf({}),
     applyToPast: false,
     valueId: undefined,
     reminderTime: undefined,
+    quietWhenDone: undefined,
   };
 }
 
@@ -47,7 +51,9 @@ export function useHabitForm(habit: Habit | undefined): Form<HabitForm> {
     check: (values) => checkHabit(values, id),
     async save(edited, values) {
       const rescoresPast = values.applyToPast || edited.period !== habit?.period;
-      if (rescoresPast && !(await confirmStreakChanges(previewHabitEdit(edited)))) return false;
+      const dropsTargets = Boolean(habit?.pastTargets?.length);
+      if (rescoresPast && !(await confirmStreakChanges(previewHabitEdit(edited), dropsTargets)))
+        return false;
       const result = await saveHabit(values, id);
       if (result === 'savedWithoutReminder') void explainRefusedReminder();
       return result !== undefined;

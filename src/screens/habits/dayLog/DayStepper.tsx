@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { EARLIEST_DAY, type Day } from '@/domain/calendar';
+import { t } from '@/i18n';
+import { dayHeading } from '@/i18n/dates';
+
+interface Props {
+  day: Day;
+  today: Day;
+  onStep(step: -1 | 1): void;
+}
+
+export function DayStepper({ day, today, onStep }: Props): ReactElement {
+  return (
+    <Row>
+      <IconButton
+        repeats
+        icon="chevron-back"
+        label={t('log.previousDay')}
+        disabled={day <= EARLIEST_DAY}
+        onPress={() => onStep(-1)}
+      />
+      <Column grow>
+        <Text variant="label" centered aria-live="polite">
+          {dayHeading(day, today)}
+        </Text>
+      </Column>
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        label={t('log.nextDay')}
+        disabled={day >= today}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { useViewpoint } from '@/application/selectors';
+import { Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import type { Field } from '@/components/forms/useForm';
+import { toggled } from '@/domain/collections';
+import { weekdaysFrom, weekdaysOf, type Weekday } from '@/domain/habits/weekdays';
+import { t } from '@/i18n';
+import { radius, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+import { weekdayText } from '../wording';
+
+export function WeekdaysField({
+  value,
+  onChange,
+  error,
+  attention,
+}: Field<Weekday[]>): ReactElement {
+  const styles = useStyles();
+  const { weekStart } = useViewpoint();
+  const label = t('habitEditor.weekdays');
+  return (
+    <FieldFrame label={label} error={error} attention={attention}>
+      <Row wrap gap="none" role="group" aria-label={label}>
+        {weekdaysFrom(weekStart).map((weekday) => {
+          const isChosen = value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              label={weekdayText(weekday, 'long')}
+              aria-checked={isChosen}
+              style={[styles.day, isChosen && styles.chosen]}
+              onPress={() => onChange(weekdaysOf({ weekdays: toggled(value, weekday) }))}
+            >
+              <Text variant="caption" tone={isChosen ? 'onAccent' : 'secondary'} centered>
+                {weekdayText(weekday, 'short')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // The gap is drawn inside the target, so that seven fit across a phone.
+  day: {
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));
