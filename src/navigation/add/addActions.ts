@@ -1,5 +1,6 @@
 import type { MenuAction } from '@/components/overlays/menu';
 import { t } from '@/i18n';
+import { writeDream } from '@/screens/dreams/writeDream';
 import { showMoodLog } from '@/screens/mood/MoodLogSheet';
 
 import { showInTab } from '../actions';
@@ -8,6 +9,7 @@ import { TAB_ICONS } from '../tabIcons';
 
 export function addRecord(tab: ListTab): void {
   if (tab === 'mood') showMoodLog();
+  else if (tab === 'dreams') writeDream();
   else showInTab(tab, { name: 'New' });
 }
 
