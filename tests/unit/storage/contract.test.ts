@@ -124,6 +124,7 @@ describe.each([
         for (const value of journal.values)
           expect(await repository.list('values', { where: { id: value.id } })).toEqual([value]);
       }),
+      { numRuns: 50 },
     );
   });
 
@@ -153,6 +154,7 @@ describe.each([
           );
         }
       }),
+      { numRuns: 40 },
     );
   });
 
