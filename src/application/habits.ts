@@ -2,7 +2,7 @@ import { toDay } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
 import { figureChanges } from '@/domain/habits/editing';
 import { habitFromForm, type HabitForm } from '@/domain/habits/form';
-import { inUserOrder, repositioned } from '@/domain/habits/order';
+import { inUserOrder, pinnedFor, repositioned } from '@/domain/habits/order';
 import type { StreakChange } from '@/domain/habits/streaks';
 import type { Checked } from '@/domain/records/problems';
 import type { Habit } from '@/domain/records/types';
@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { services } from '@/services';
 
 import { lookUp, simpleCommand } from './command';
-import { deleteWithUndo } from './deletion';
+import { offerUndo } from './deletion';
 import { askToRemind } from './reminders';
 import { restHabits } from './rests';
 import { findHabit, findValue, historyIn } from './selectors';
@@ -97,6 +97,12 @@ export function countLogs(habitId: string): Promise<number | undefined> {
 }
 
 export function deleteHabit(id: string): Promise<boolean> {
-  const name = findHabit(useJournal.getState(), id)?.name ?? '';
-  return deleteWithUndo('habits', id, t('habits.deleted', { name }));
+  return simpleCommand(async () => {
+    const state = useJournal.getState();
+    const habit = findHabit(state, id);
+    if (!habit) return;
+    await writeHabits(pinnedFor(state.habits, habit));
+    const removed = await services.repository.remove('habits', id);
+    await offerUndo(removed, t('habits.deleted', { name: habit.name }));
+  });
 }

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { checkHabit, moveHabit, previewHabitEdit, saveHabit } from '@/application/habits';
-import { addLog } from '@/application/logs';
+import {
+  archiveHabit,
+  checkHabit,
+  deleteHabit,
+  moveHabit,
+  previewHabitEdit,
+  restoreHabit,
+  saveHabit,
+} from '@/application/habits';
+import { addLog, undoLog } from '@/application/logs';
 import { previewWeekStart } from '@/application/settings';
 import { openJournal } from '@/application/startup';
 import { useJournal } from '@/application/store';
@@ -10,9 +18,9 @@ import { totalCompletions } from '@/domain/habits/figures';
 import { habitToForm } from '@/domain/habits/form';
 import { bestStreak } from '@/domain/habits/streaks';
 
-import { habitNow, historyNow, statusNow } from '../../support/observe';
+import { habitNow, historyNow, lastToast, pressInToast, statusNow } from '../../support/observe';
 import { addDays } from '../../support/plainHabitRules';
-import { aHabit, aLog, dailyLogs } from '../../support/records';
+import { aHabit, aLog, aNote, aRest, dailyLogs } from '../../support/records';
 import { repositoryOn, sqliteConnection } from '../../support/sqlite';
 import { startOnStandIns } from '../../support/standIns';
 
@@ -39,6 +47,8 @@ test('raising the target after 200 days keeps the streak; applying it to the pas
 test.each([
   [{ name: '   ' }, { name: { kind: 'required' } }],
   [{ name: 'n'.repeat(51) }, { name: { kind: 'tooLong', limit: 50, length: 51 } }],
+  [{ unit: 'u'.repeat(13) }, { unit: { kind: 'tooLong', limit: 12, length: 13 } }],
+  [{ weekdays: [] }, { weekdays: { kind: 'noWeekday' } }],
   [{ target: '0' }, { target: { kind: 'tooSmall', limit: 1 } }],
   [{ target: '32' }, { target: { kind: 'tooBig', limit: 31 } }],
   [{ target: '2.5' }, { target: { kind: 'wrongType', expected: 'number' } }],
@@ -46,6 +56,103 @@ test.each([
   const habit = aHabit();
   await startOnStandIns({ journal: { habits: [habit] } });
   expect(checkHabit(formOf(habit.id, change), habit.id).problems).toEqual(problems);
+});
+
+test('a change of period previews a lower total', async () => {
+  const habit = aHabit({ period: 'weekly', target: 9 });
+  await startOnStandIns({
+    journal: { habits: [habit], habitLogs: [aLog(habit, '2026-05-05', { count: 5 })] },
+  });
+  const { valid } = checkHabit(formOf(habit.id, { period: 'daily', target: '2' }), habit.id);
+  expect(previewHabitEdit(valid).at(-1)).toMatchObject({
+    figure: 'total',
+    before: { length: 5 },
+    after: { length: 2 },
+  });
+});
+
+test("after a change to Wednesdays, Thursday's log still counts and can be undone", async () => {
+  const habit = aHabit();
+  const log = aLog(habit, '2026-06-11');
+  await startOnStandIns({
+    at: '2026-06-11T09:00:00+00:00',
+    journal: { habits: [habit], habitLogs: [log] },
+  });
+  await edit(habit.id, { weekdays: ['wed'] });
+  expect(statusNow(habit.id)).toMatchObject({ progress: 1, streak: 1 });
+  await undoLog(log.id);
+  expect(statusNow(habit.id)).toMatchObject({ progress: 0, streak: 0 });
+});
+
+test.each([
+  [{}, { unit: '  ' }, { unit: undefined, weekdays: undefined, quietWhenDone: undefined }],
+  [{}, { unit: ' pages ', weekdays: ['sun', 'mon'] }, { unit: 'pages', weekdays: ['mon', 'sun'] }],
+  [{ weekdays: ['mon'] }, { period: 'weekly' }, { weekdays: undefined, quietWhenDone: undefined }],
+  [{}, { reminderTime: '09:00' }, { quietWhenDone: undefined }],
+  [{}, { reminderTime: '09:00', period: 'monthly' }, { quietWhenDone: true }],
+  [
+    { period: 'weekly' },
+    { reminderTime: '09:00', quietWhenDone: false },
+    { quietWhenDone: undefined },
+  ],
+  [
+    { period: 'weekly', reminderTime: '08:00' },
+    { reminderTime: '09:00' },
+    { quietWhenDone: undefined },
+  ],
+])('a habit with %j, given %j, stores %j', async (fields, change, stored) => {
+  const habit = aHabit(fields);
+  await startOnStandIns({ journal: { habits: [habit] } });
+  await edit(habit.id, change);
+  expect(Object.keys(stored).map((name) => habitNow(habit.id)[name])).toEqual(
+    Object.values(stored),
+  );
+});
+
+test('saving, archiving and restoring each stamp the habit later than before', async () => {
+  const habit = aHabit({ updatedAt: '2026-02-01T08:00:00Z' });
+  const { repository } = await startOnStandIns({ journal: { habits: [habit] } });
+  const stamp = async () => Date.parse((await repository.list('habits'))[0].updatedAt);
+  for (const change of [
+    () => edit(habit.id, { name: 'Sit' }),
+    () => archiveHabit(habit),
+    () => restoreHabit(habit.id),
+  ]) {
+    const before = await stamp();
+    await change();
+    expect(await stamp()).toBeGreaterThan(before);
+  }
+});
+
+test('restoring a habit takes away the toast that says it is archived', async () => {
+  const habit = aHabit();
+  await startOnStandIns({ journal: { habits: [habit] } });
+  await archiveHabit(habit);
+  expect(lastToast().message).toContain('is archived');
+  await restoreHabit(habit.id);
+  expect(lastToast()).toBeUndefined();
+});
+
+test('Undo brings a deleted habit back with its year of logs, its rests, notes and place', async () => {
+  const habits = [aHabit(), aHabit(), aHabit()];
+  const [, habit] = habits;
+  const dependants = {
+    habitLogs: dailyLogs(habit, '2025-06-08', 365),
+    habitRests: [aRest(habit, '2026-06-08', '2026-06-09')],
+    habitNotes: [aNote(habit, '2026-06-08', 'Flu')],
+  };
+  const { repository } = await startOnStandIns({
+    journal: { habits, ...dependants },
+    repository: repositoryOn(sqliteConnection()),
+  });
+  await deleteHabit(habit.id);
+  for (const list of Object.keys(dependants)) expect(await repository.count(list)).toBe(0);
+
+  await pressInToast('Undo');
+  for (const [list, records] of Object.entries(dependants))
+    expect(await repository.list(list)).toMatchObject(records);
+  expect(useJournal.getState().habits.map(({ id }) => id)).toEqual(habits.map(({ id }) => id));
+  expect(statusNow(habit.id).streak).toBe(365);
 });
 
 test('a change of week start previews only the streaks that move', async () => {

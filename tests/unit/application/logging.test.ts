@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { addLog, checkIn, undoLog } from '@/application/logs';
+import { addLog, checkIn, fillHabits, undoLog } from '@/application/logs';
 import { keepTime, openJournal } from '@/application/startup';
 import { toDay } from '@/domain/calendar';
 
@@ -31,6 +31,54 @@ test('a double tap on a chip logs once; a weekly habit can still pass its target
   ]);
   await addLog(habit.id);
   expect(statusNow(habit.id)).toMatchObject({ progress: 2, target: 1 });
+});
+
+test('an amount is one log, cut to what a daily target leaves', async () => {
+  const [read, run] = [aHabit({ target: 20 }), aHabit({ period: 'weekly', target: 20 })];
+  const { repository } = await startOnStandIns({ journal: { habits: [read, run] } });
+  for (const { id } of [read, read, read, run, run]) await addLog(id, undefined, 12);
+  expect((await repository.list('habitLogs')).map(({ count }) => count)).toEqual([12, 8, 12, 12]);
+});
+
+test('filling a day tops each habit up in one change, celebrates once, and has one Undo', async () => {
+  const [water, done, sit, run] = [
+    aHabit({ target: 8 }),
+    aHabit(),
+    aHabit(),
+    aHabit({ period: 'weekly', target: 3 }),
+  ];
+  const habits = [water, done, sit, run];
+  const habitLogs = [
+    aLog(water, '2026-06-09', { count: 5 }),
+    aLog(done, '2026-06-09'),
+    ...dailyLogs(sit, '2026-06-07', 2),
+  ];
+  const { repository, felt } = await startOnStandIns({ journal: { habits, habitLogs } });
+  const fill = () =>
+    fillHabits(
+      habits.map(({ id }) => id),
+      toDay('2026-06-09'),
+    );
+
+  expect(await Promise.all([fill(), fill()])).toEqual(['logged', 'alreadyLogged']);
+  const added = (await repository.list('habitLogs')).slice(habitLogs.length);
+  expect(added.map(({ habitId, count }) => [habitId, count])).toEqual([
+    [water.id, 3],
+    [sit.id, 1],
+    [run.id, 1],
+  ]);
+  expect([lastToast().message, felt]).toEqual(['3-day streak!', ['success']]);
+  await pressInToast('Undo');
+  expect(await repository.list('habitLogs')).toEqual(habitLogs);
+  expect(lastToast()).toBeUndefined();
+});
+
+test('an archived habit cannot be logged in any way', async () => {
+  const { id, ...habit } = aHabit({ archived: true });
+  const app = await startWith({ id, ...habit });
+  const ways = [checkIn(id), addLog(id, toDay('2026-06-01'), 2), fillHabits([id])];
+  expect(await Promise.all(ways)).toEqual(['archived', 'archived', 'archived']);
+  expect(await loggedDates(app)).toEqual([]);
 });
 
 test('a future day is refused, and a day before the habit existed is not', async () => {
@@ -91,6 +139,16 @@ describe('moving to yesterday', () => {
     await pressInToast('Move to yesterday');
     expect(await loggedDates(app)).toEqual(['2026-06-07', '2026-06-08', '2026-06-09']);
     expect(lastToast().message).toBe('3-day streak!');
+    expect(offers()).toEqual(['Undo']);
+  });
+
+  test('moves a whole amount, and is not offered for one that yesterday has no room for', async () => {
+    const read = aHabit({ target: 20 });
+    const { repository } = await startWith(read, [], { at: '2026-06-10T00:30:00+00:00' });
+    await addLog(read.id, undefined, 12);
+    await pressInToast('Move to yesterday');
+    expect(await repository.list('habitLogs')).toMatchObject([{ date: '2026-06-09', count: 12 }]);
+    await addLog(read.id, undefined, 9);
     expect(offers()).toEqual(['Undo']);
   });
 

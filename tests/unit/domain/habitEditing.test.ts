@@ -6,7 +6,7 @@ import { goalStartsOn, pastTargetsAfter } from '@/domain/habits/editing';
 import { inUserOrder, repositioned } from '@/domain/habits/order';
 import { currentStreak } from '@/domain/habits/streaks';
 
-import { anyHabitCase, historyFor } from '../../support/habitCases';
+import { anyHabitCase, anyWeekdays, historyFor } from '../../support/habitCases';
 import { aHabit } from '../../support/records';
 
 function edit(habitCase, change) {
@@ -59,12 +59,39 @@ describe('changing the target', () => {
     },
   );
 
-  test('never re-scores an ended period, nor lowers the streak of an older habit', () => {
+  test('in a first period that is already met, starts with the next one', () => {
+    const habit = aHabit({ period: 'monthly', target: 3, createdAt: '2026-06-02T08:00' });
+    const habitCase = { habit, countsByDate: { '2026-06-03': 3 }, today: '2026-06-10' };
+    const { edited, startsOn } = edit(habitCase, { target: 6 });
+    expect(startsOn).toBe('2026-07-01');
+    expect(currentStreak(historyFor({ ...habitCase, habit: edited }))).toBe(1);
+  });
+
+  test('cuts back entries that a wrong clock dated years ahead', () => {
+    const pastTargets = ['2026-03-01', '2030-01-01', '2030-02-01'].map((until, place) => ({
+      until,
+      target: place + 1,
+    }));
+    expect(edit({ habit: aHabit({ target: 4, pastTargets }) }, { target: 5 })).toMatchObject({
+      pastTargets: [pastTargets[0], { until: '2026-06-10', target: 2 }],
+      startsOn: '2026-06-11',
+    });
+  });
+
+  test('or the weekdays keeps the old ones for the past, whatever order they are given in', () => {
+    const habit = aHabit({ weekdays: ['fri', 'mon'] });
+    expect(edit({ habit }, { weekdays: ['mon', 'fri'] }).pastTargets).toBeUndefined();
+    expect(edit({ habit }, { weekdays: undefined }).pastTargets).toEqual([
+      { until: '2026-06-09', target: 1, weekdays: ['fri', 'mon'] },
+    ]);
+  });
+
+  test('or the weekdays never re-scores an ended period, nor lowers the streak', () => {
+    const anyGoal = fc.record({ target: fc.integer({ min: 1, max: 31 }), weekdays: anyWeekdays });
     fc.assert(
-      fc.property(anyHabitCase, fc.integer({ min: 1, max: 31 }), (habitCase, target) => {
+      fc.property(anyHabitCase, anyGoal, (habitCase, goal) => {
         const before = historyFor(habitCase);
-        fc.pre(before.firstPeriod < before.currentPeriod);
-        const after = historyFor({ ...habitCase, habit: edit(habitCase, { target }).edited });
+        const after = historyFor({ ...habitCase, habit: edit(habitCase, goal).edited });
         const ended = sequence(before.firstPeriod, before.currentPeriod - 1);
         expect(ended.map(after.verdictOf)).toEqual(ended.map(before.verdictOf));
         expect(currentStreak(after)).toBeGreaterThanOrEqual(currentStreak(before));
