@@ -26,6 +26,8 @@ export const today = {
   reminders: {
     channel: 'Habit reminders',
     body: 'Time to check in.',
+    lastBody: 'Time to check in. Open the app to get more reminders.',
+    done: 'Done',
     field: 'Reminder',
     time: 'Reminder time',
     needsDevice: 'Reminders need the phone or tablet app.',

@@ -1,11 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { isClockTime } from '@/domain/datetime';
+import type { Ring } from '@/domain/reminders/triggers';
 import { t } from '@/i18n';
 
+import { CATEGORY_ID, CHANNEL_ID, requestFor, ringIn, triggerIn } from './notifications';
 import type { ReminderPermission, Reminders } from './types';
 
-const CHANNEL_ID = 'habit-reminders';
+const DONE_ACTION = 'done';
+
+/** Android also lists the summary under which it groups our notifications. */
+const isOurs = ({ time }: Ring): boolean => isClockTime(time);
 
 function permissionFrom({
   granted,
@@ -24,6 +30,17 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+async function ensureDoneAction(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
+    {
+      identifier: DONE_ACTION,
+      buttonTitle: t('reminders.done'),
+      // An app that is not running would never hear of the press otherwise.
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
 const permission: Reminders['permission'] = async () =>
   permissionFrom(await Notifications.getPermissionsAsync());
 
@@ -38,6 +55,7 @@ export function createDeviceReminders(): Reminders {
   });
 
   return {
+    ringsLate: Platform.OS === 'android',
     permission,
 
     async requestPermission() {
@@ -52,31 +70,19 @@ export function createDeviceReminders(): Reminders {
       );
     },
 
-    async scheduled() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({
-        habitId: identifier,
-        title: content.title ?? '',
-        time: String(content.data?.time),
-      }));
-    },
+    scheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(triggerIn),
 
-    async schedule({ habitId, title, time }) {
+    async schedule(triggers) {
       await ensureChannel();
-      await Notifications.scheduleNotificationAsync({
-        identifier: habitId,
-        // The time rides along because each platform reports its triggers in its own shape.
-        content: { title, body: t('reminders.body'), sound: true, data: { time } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DAILY,
-          hour: +time.slice(0, 2),
-          minute: +time.slice(3),
-          channelId: CHANNEL_ID,
-        },
-      });
+      await ensureDoneAction();
+      for (const trigger of triggers)
+        await Notifications.scheduleNotificationAsync(requestFor(trigger));
     },
 
-    cancel: (habitId) => Notifications.cancelScheduledNotificationAsync(habitId),
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    shown: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(ringIn).filter(isOurs),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     dismissShown: () => Notifications.dismissAllNotificationsAsync(),
 
     onTap(listener) {
@@ -84,7 +90,9 @@ export function createDeviceReminders(): Reminders {
         if (!response) return;
         // Otherwise a remount, as after a change of text size on Android, would replay the tap.
         Notifications.clearLastNotificationResponse();
-        listener(response.notification.request.identifier);
+        const ring = ringIn(response.notification);
+        if (isOurs(ring))
+          listener(ring, response.actionIdentifier === DONE_ACTION ? 'done' : 'open');
       };
       report(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(report);
