@@ -14,3 +14,5 @@ export function progressThrough(total: number, onProgress?: OnProgress): (more: 
 export function stretch(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
   return (share) => onProgress?.(from + share * (to - from));
 }
+
+export const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));

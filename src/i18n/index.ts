@@ -6,6 +6,7 @@ import { dates } from './en/dates';
 import { forms } from './en/forms';
 import { habits } from './en/habits';
 import { journal } from './en/journal';
+import { moving } from './en/moving';
 import { problems } from './en/problems';
 import { review } from './en/review';
 import { today } from './en/today';
@@ -17,6 +18,7 @@ const translation = {
   ...forms,
   ...habits,
   ...journal,
+  ...moving,
   ...problems,
   ...review,
   ...today,
