@@ -39,8 +39,8 @@ export function toIsoDate(day: Day): IsoDate {
 export function isIsoDate(text: string): boolean {
   if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
   const year = +text.slice(0, 4);
-  const firstOfNextMonth = dayFromParts(year, +text.slice(5, 7), 1);
-  return year >= FIRST_YEAR && year <= LAST_YEAR && toDay(text) < firstOfNextMonth;
+  if (year < FIRST_YEAR || year > LAST_YEAR) return false;
+  return +text.slice(8) <= 28 || toDay(text) < dayFromParts(year, +text.slice(5, 7), 1);
 }
 
 /** 0 is Sunday. */
