@@ -1,4 +1,11 @@
-import { dayFromParts, partsOfDay, type Day, type DayRange, type WeekStart } from './calendar';
+import {
+  dayFromParts,
+  partsOfDay,
+  sequence,
+  type Day,
+  type DayRange,
+  type WeekStart,
+} from './calendar';
 
 export const PERIODS = ['daily', 'weekly', 'monthly'] as const;
 export type Period = (typeof PERIODS)[number];
@@ -9,7 +16,7 @@ export interface PeriodScale {
   firstDayOf(index: number): Day;
 }
 
-const DAYS: PeriodScale = { indexOf: (day) => day, firstDayOf: (index) => index };
+export const DAYS: PeriodScale = { indexOf: (day) => day, firstDayOf: (index) => index };
 
 const MONTHS: PeriodScale = {
   indexOf(day) {
@@ -37,3 +44,11 @@ export function scaleOf(period: Period, weekStart: WeekStart): PeriodScale {
 export function rangeOf(scale: PeriodScale, index: number): DayRange {
   return { first: scale.firstDayOf(index), last: scale.firstDayOf(index + 1) - 1 };
 }
+
+/** The whole months that a range touches. */
+export const monthsOf = ({ first, last }: DayRange): DayRange[] =>
+  sequence(MONTHS.indexOf(first), MONTHS.indexOf(last)).map((index) => rangeOf(MONTHS, index));
+
+/** 0 for the week's first day. */
+export const placeInWeek = (day: Day, weekStart: WeekStart): number =>
+  day - WEEKS[weekStart].firstDayOf(WEEKS[weekStart].indexOf(day));

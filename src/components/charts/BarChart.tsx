@@ -1,147 +1,76 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import type { PeriodBar } from '@/domain/habits/series';
 import { usePalette } from '@/theme/theme';
 
 import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
-import { Plot } from './Plot';
+import { BAR_CORNER, barColumns, BarPlot, type BarPlotProps } from './BarPlot';
+import { Hatch } from './Hatch';
 import { polyline, roundedBox } from './shapes';
 
-interface Bar {
-  value: number;
-  target?: number;
-  /** Solid, outlined, or outlined with dashes: never told apart by colour alone. */
-  state: 'met' | 'unmet' | 'open';
-  label?: string;
-}
+type State = PeriodBar['state'];
 
-interface Props {
-  bars: readonly Bar[];
-  width: number;
-  height: number;
+interface Props extends BarPlotProps {
+  bars: readonly (PeriodBar & { label?: string })[];
   color: string;
-  summary: string;
-  hint?: string;
-  selected?: number;
-  onSelect?: (place: number) => void;
 }
 
 const TOP = 8;
 const AXIS_WIDTH = 26;
 const LEAST_PITCH = 42;
-const MAX_BAR_WIDTH = 28;
 /** A period with nothing logged still shows a sliver, so that it reads as a miss and not as no data. */
-const LEAST_HEIGHT = { met: 3, unmet: 3, open: 9 };
+const LEAST_HEIGHT: Partial<Record<State, number>> = { met: 3, missed: 3, open: 9 };
 
 /** A wider chart shows more bars, not bigger ones. */
 export const barsThatFit = (width: number): number =>
   Math.max(4, Math.floor((width - AXIS_WIDTH) / LEAST_PITCH));
 
-export function BarChart({
-  bars,
-  width,
-  height,
-  color,
-  summary,
-  hint,
-  selected,
-  onSelect,
-}: Props): ReactElement {
+/** Counts against a target. Bars are solid, outlined, dashed or hatched: never told apart by colour alone. */
+export function BarChart({ bars, color, ...plot }: Props): ReactElement {
   const colors = usePalette();
-  const top = Math.max(1, ...bars.map(({ value, target = 0 }) => Math.max(value, target)));
-  const axisWidth = Math.max(AXIS_WIDTH, String(top).length * 8);
-  const baseline = height - AXIS_LABEL_HEIGHT;
-  const pitch = (width - axisWidth) / bars.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, pitch * 0.65);
-  const yOf = (value: number): number => baseline - (value / top) * (baseline - TOP);
-  const leftOf = (place: number): number => axisWidth + place * pitch;
+  const top = Math.max(1, ...bars.map(({ value, target }) => Math.max(value, target)));
+  const columns = barColumns(plot, bars.length, Math.max(AXIS_WIDTH, String(top).length * 8));
+  const heightOf = (value: number): number => (value / top) * (columns.baseline - TOP);
+  const yOf = (value: number): number => columns.baseline - heightOf(value);
 
-  const barsIn = (state: Bar['state']): string =>
+  const barsIn = (...states: State[]): string =>
     bars
-      .map((bar, place) => {
-        if (bar.state !== state || (bar.value === 0 && bar.target === undefined)) return '';
-        const barHeight = Math.max(LEAST_HEIGHT[state], baseline - yOf(bar.value));
-        return roundedBox(
-          {
-            x: leftOf(place) + (pitch - barWidth) / 2,
-            y: baseline - barHeight,
-            width: barWidth,
-            height: barHeight,
-          },
-          5,
-        );
+      .map(({ state, value }, place) => {
+        const height = Math.max(LEAST_HEIGHT[state] ?? 0, heightOf(value));
+        const isDrawn = states.includes(state) && height > 0;
+        return isDrawn ? roundedBox(columns.barAt(place, height), BAR_CORNER) : '';
       })
       .join('');
+  const rests = bars.flatMap(({ state, value, target }, place) =>
+    state === 'rest'
+      ? [{ ...columns.barAt(place, heightOf(target)), height: heightOf(target - value) }]
+      : [],
+  );
   const targetLine = polyline(
-    bars.flatMap(({ target }, place) =>
-      target === undefined
+    bars.flatMap(({ state, target }, place) =>
+      state === 'unstarted' || state === 'off'
         ? [null]
-        : [
-            { x: leftOf(place), y: yOf(target) },
-            { x: leftOf(place + 1), y: yOf(target) },
-          ],
+        : [place, place + 1].map((edge) => ({ x: columns.leftOf(edge), y: yOf(target) })),
     ),
   );
 
   const latestTarget = bars.at(-1)?.target ?? top;
-  const isClear = (a: number, b: number): boolean => Math.abs(yOf(a) - yOf(b)) >= AXIS_LABEL_HEIGHT;
-  const ticks = [latestTarget, ...[0, top].filter((tick) => isClear(tick, latestTarget))];
-  const labels = (
-    <>
-      {ticks.map((tick) => (
-        <AxisLabel key={`tick ${tick}`} text={String(tick)} x={0} y={yOf(tick)} />
-      ))}
-      {bars.map(
-        ({ label }, place) =>
-          label && (
-            <AxisLabel
-              key={place}
-              text={label}
-              x={leftOf(place + 0.5)}
-              y={baseline + AXIS_LABEL_HEIGHT / 2 + 3}
-              align="center"
-            />
-          ),
-      )}
-    </>
-  );
-
-  function press(point: { x: number } | undefined): void {
-    const previous = ((selected ?? 0) + bars.length - 1) % bars.length;
-    onSelect?.(
-      point
-        ? Math.min(bars.length - 1, Math.max(0, Math.floor((point.x - axisWidth) / pitch)))
-        : previous,
-    );
-  }
+  const isClear = (tick: number): boolean =>
+    Math.abs(heightOf(tick - latestTarget)) >= AXIS_LABEL_HEIGHT;
+  const ticks = [latestTarget, ...[0, top].filter(isClear)].map((tick) => (
+    <AxisLabel key={tick} text={String(tick)} x={0} y={yOf(tick)} />
+  ));
 
   const outlined = { fill: color, fillOpacity: 0.25, stroke: color, strokeWidth: 1.2 };
   return (
-    <Plot
-      width={width}
-      height={height}
-      summary={summary}
-      hint={hint}
-      labels={labels}
-      onPress={onSelect && press}
-    >
-      {selected !== undefined && (
-        <Path
-          d={roundedBox({ x: leftOf(selected), y: 0, width: pitch, height: baseline + 3 }, 8)}
-          fill={colors.track}
-        />
-      )}
-      <Path
-        d={polyline([
-          { x: axisWidth, y: baseline + 1 },
-          { x: width, y: baseline + 1 },
-        ])}
-        stroke={colors.track}
-      />
+    <BarPlot {...plot} bars={bars} columns={columns} labels={ticks}>
       <Path d={barsIn('met')} fill={color} />
-      <Path d={barsIn('unmet')} {...outlined} />
+      <Path d={barsIn('rest', 'off')} fill={color} fillOpacity={0.5} />
+      <Path d={barsIn('missed')} {...outlined} />
       <Path d={barsIn('open')} {...outlined} strokeDasharray={[3, 3]} />
+      <Hatch boxes={rests} />
       <Path d={targetLine} fill="none" stroke={colors.secondary} strokeDasharray={[4, 4]} />
-    </Plot>
+    </BarPlot>
   );
 }

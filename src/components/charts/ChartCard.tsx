@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 
@@ -8,24 +8,29 @@ import { Pager, type Paging } from '../common/Pager';
 import { SectionLabel } from '../common/SectionLabel';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { useContentWidth } from '../layout/pane';
+import { useContentWidth, useTextRoom } from '../layout/pane';
 
-/** The width inside a card that fills the pane. It is known before layout, so a chart draws once. */
-export function useChartWidth(): number {
-  return useContentWidth() - 2 * (space.md + 1);
+/** The width inside a card, of which `abreast` fill the pane. It is known before layout, so a chart draws once. */
+export function useChartWidth(abreast = 1): number {
+  return (useContentWidth() + space.snug) / abreast - space.snug - 2 * (space.md + 1);
 }
+
+const CONTROL_BESIDE_FROM_ROOM = 460;
 
 interface Props {
   title: string;
   caption?: string;
+  /** Sits between the title and the pager, or under them in a narrow card. */
+  control?: ReactNode;
   paging?: Paging;
   children: ReactNode;
 }
 
-export function ChartCard({ title, caption, paging, children }: Props): ReactElement {
+export function ChartCard({ title, caption, control, paging, children }: Props): ReactElement {
+  const isControlBeside = useTextRoom() >= CONTROL_BESIDE_FROM_ROOM && Boolean(control);
   return (
-    <Card gap="sm" style={styles.card}>
-      <Row gap="xs" style={styles.header}>
+    <Card gap="sm" style={isControlBeside ? styles.cardWithControl : styles.card}>
+      <Row gap="xs" style={[styles.header, !isControlBeside && styles.close]}>
         <Row grow wrap gap="none" style={styles.titles}>
           <SectionLabel>{title}</SectionLabel>
           {caption && (
@@ -34,8 +39,14 @@ export function ChartCard({ title, caption, paging, children }: Props): ReactEle
             </Text>
           )}
         </Row>
-        {paging && <Pager bare subject={title} {...paging} />}
+        {isControlBeside && <View style={styles.control}>{control}</View>}
+        {paging && (
+          <Row style={styles.pager}>
+            <Pager bare subject={title} {...paging} />
+          </Row>
+        )}
       </Row>
+      {!isControlBeside && control}
       {children}
     </Card>
   );
@@ -43,6 +54,10 @@ export function ChartCard({ title, caption, paging, children }: Props): ReactEle
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
-  header: { minHeight: TOUCH_TARGET, marginRight: -space.snug, marginBottom: -space.xs },
+  cardWithControl: { paddingTop: space.snug },
+  header: { minHeight: TOUCH_TARGET },
+  close: { marginBottom: -space.xs },
+  control: { width: 216 },
+  pager: { marginRight: -space.snug },
   titles: { justifyContent: 'space-between', columnGap: space.sm },
 });

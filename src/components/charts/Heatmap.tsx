@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { partsOfDay, sequence, weekdayOf, type Day } from '@/domain/calendar';
-import type { HeatmapSeries, Shade } from '@/domain/habits/series';
+import { partsOfDay, sequence, weekdayOf, type Day, type DayRange } from '@/domain/calendar';
+import type { Shade } from '@/domain/habits/shades';
 import { monthName, weekdayName } from '@/i18n/dates';
 import { usePalette } from '@/theme/theme';
 
 import { AxisLabel } from './AxisLabel';
+import { cornerOf, DayCells } from './DayCells';
+import { DayNumbers } from './DayNumbers';
 import { CELL_GAP, GRID_LEFT, GRID_TOP, heatmapGrid } from './heatmapGrid';
 import { Plot } from './Plot';
-import { roundedBox } from './shapes';
+import { dots, inset, roundedBox, type Point } from './shapes';
 
-export const SHADE_OPACITY = { 1: 0.3, 2: 0.6, 3: 1 } as const;
-
-const CORNER = 5;
 const MARK_HEIGHT = 4;
+const NOTE_DOT = 7;
 const COLUMNS_PER_MONTH_LABEL = 2;
 
 interface Props {
-  series: HeatmapSeries;
+  /** The first day of a week. */
+  first: Day;
+  /** One a day from `first`, through today at the latest. */
+  shades: readonly Shade[];
+  metRanges: readonly DayRange[];
+  noteDays: readonly Day[];
   today: Day;
   width: number;
   color: string;
@@ -28,34 +33,29 @@ interface Props {
 }
 
 export function Heatmap({
-  series,
+  first,
+  shades,
+  metRanges,
+  noteDays,
   today,
-  width,
   color,
-  summary,
-  hint,
   onPressDay,
+  ...plot
 }: Props): ReactElement {
   const colors = usePalette();
-  const { first, last, shades, metRanges } = series;
-  const grid = heatmapGrid(width);
+  const last = first + shades.length - 1;
+  const grid = heatmapGrid(plot.width);
 
-  const cellsWith = (keep: (shade: Shade) => boolean): string =>
-    shades
-      .map((shade, place) => (keep(shade) ? roundedBox(grid.cell(place), CORNER) : ''))
-      .join('');
   const metMarks = metRanges.map((range) => {
     const x = GRID_LEFT + ((range.first - first) / 7) * grid.pitch;
     const markWidth = Math.max(2, ((range.last - range.first + 1) / 7) * grid.pitch - CELL_GAP);
     return roundedBox({ x, y: grid.bottom + 1, width: markWidth, height: MARK_HEIGHT }, 2);
   });
+  const noteCorners = noteDays.map((day) => {
+    const { x, y, width } = grid.cell(day - first);
+    return { x: x + width - 3, y: y + 2 };
+  });
   const todayCell = grid.cell(today - first);
-  const todayRing = {
-    x: todayCell.x + 0.5,
-    y: todayCell.y + 0.5,
-    width: todayCell.width - 1.5,
-    height: todayCell.height - 1,
-  };
 
   // A month is named over the first week that starts in it.
   const columns = sequence(0, Math.floor((last - first) / 7)).map((column) => first + column * 7);
@@ -82,37 +82,34 @@ export function Heatmap({
             y={grid.cell(row).y + todayCell.height / 2}
           />
         ))}
+      <DayNumbers first={first} shades={shades} grid={grid} />
     </>
   );
 
-  function press(point: { x: number; y: number } | undefined): void {
+  function press(point: Point | undefined): void {
     const place = point ? grid.placeAt(point) : last - first;
     if (place !== undefined && first + place <= last) onPressDay(first + place);
   }
 
   return (
-    <Plot
-      width={width}
-      height={grid.bottom + MARK_HEIGHT + 2}
-      summary={summary}
-      hint={hint}
-      labels={labels}
-      onPress={press}
-    >
-      <Path d={cellsWith((shade) => shade < 3)} fill={colors.track} />
-      {([1, 2, 3] as const).map((shade) => (
-        <Path
-          key={shade}
-          testID={`heatmap-shade-${shade}`}
-          d={cellsWith((other) => other === shade)}
-          fill={color}
-          fillOpacity={SHADE_OPACITY[shade]}
-        />
-      ))}
+    <Plot {...plot} height={grid.bottom + MARK_HEIGHT + 2} labels={labels} onPress={press}>
+      <DayCells shades={shades} cellAt={grid.cell} color={color} />
       <Path d={metMarks.join('')} fill={color} />
       {last === today && (
-        <Path d={roundedBox(todayRing, CORNER)} fill="none" stroke={colors.text} strokeWidth={2} />
+        <Path
+          d={roundedBox(inset(todayCell, 0.75), cornerOf(todayCell))}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={1.5}
+        />
       )}
+      <Path
+        testID="note-marks"
+        d={dots(noteCorners, NOTE_DOT)}
+        fill={colors.text}
+        stroke={colors.card}
+        strokeWidth={1.5}
+      />
     </Plot>
   );
 }

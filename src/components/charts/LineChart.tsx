@@ -7,7 +7,7 @@ import { usePalette } from '@/theme/theme';
 
 import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 import { Plot } from './Plot';
-import { polyline, roundedBox } from './shapes';
+import { dots, polyline } from './shapes';
 
 interface Props {
   /** A `null` value is a gap in the line. */
@@ -16,36 +16,45 @@ interface Props {
   today: Day;
   /** From lowest to highest; the ends set the scale. */
   ticks: readonly number[];
+  tickText?: (tick: number) => string;
   width: number;
+  /** In place of the accent. */
+  color?: string;
   summary: string;
 }
 
 const HEIGHT = 160;
-const LEFT = 28;
+const LEAST_LEFT = 28;
+const WIDTH_PER_LETTER = 12;
 const MARGIN = 8;
 const DOT = 7;
 
-export function LineChart({ points, range, today, ticks, width, summary }: Props): ReactElement {
+export function LineChart({
+  points,
+  range,
+  today,
+  ticks,
+  tickText = String,
+  width,
+  color,
+  summary,
+}: Props): ReactElement {
   const colors = usePalette();
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
+  const left = Math.max(LEAST_LEFT, tickText(high).length * WIDTH_PER_LETTER);
   const baseline = HEIGHT - AXIS_LABEL_HEIGHT - MARGIN;
   const days = range.last - range.first;
   const xOf = (day: Day): number =>
-    LEFT + (days === 0 ? 0.5 : (day - range.first) / days) * (width - LEFT - MARGIN);
+    left + (days === 0 ? 0.5 : (day - range.first) / days) * (width - left - MARGIN);
   const yOf = (value: number): number =>
     baseline - ((value - low) / (high - low)) * (baseline - MARGIN);
 
   const placed = points.map(({ day, value }) =>
     value === null ? null : { x: xOf(day), y: yOf(value) },
   );
-  const dots = placed.map((point) =>
-    point
-      ? roundedBox({ x: point.x - DOT / 2, y: point.y - DOT / 2, width: DOT, height: DOT }, DOT)
-      : '',
-  );
   const gridLines = ticks.map((tick) =>
     polyline([
-      { x: LEFT - MARGIN, y: yOf(tick) },
+      { x: left - MARGIN, y: yOf(tick) },
       { x: width, y: yOf(tick) },
     ]),
   );
@@ -61,11 +70,11 @@ export function LineChart({ points, range, today, ticks, width, summary }: Props
   const labels = (
     <>
       {ticks.map((tick) => (
-        <AxisLabel key={tick} text={String(tick)} x={0} y={yOf(tick)} />
+        <AxisLabel key={tick} text={tickText(tick)} x={0} y={yOf(tick)} />
       ))}
       {days === 0
         ? dateLabel(range.first, xOf(range.first), 'center')
-        : dateLabel(range.first, LEFT - MARGIN, 'left')}
+        : dateLabel(range.first, left - MARGIN, 'left')}
       {days > 0 && dateLabel(range.last, width, 'right')}
     </>
   );
@@ -76,11 +85,17 @@ export function LineChart({ points, range, today, ticks, width, summary }: Props
       <Path
         d={polyline(placed)}
         fill="none"
-        stroke={colors.accent}
+        stroke={color ?? colors.accent}
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      <Path d={dots.join('')} fill={colors.accent} />
+      <Path
+        d={dots(
+          placed.filter((point) => point !== null),
+          DOT,
+        )}
+        fill={color ?? colors.accent}
+      />
     </Plot>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { rememberPress } from '../common/lastPress';
+import type { Point } from './shapes';
+import { PressArea } from '../common/PressArea';
 import { pressPoint } from '../platform/pressPoint';
 
 interface Props {
@@ -12,8 +13,8 @@ interface Props {
   summary: string;
   hint?: string;
   /** The point is absent when a keyboard or screen reader pressed. */
-  onPress?: (point: { x: number; y: number } | undefined) => void;
-  labels: ReactNode;
+  onPress?: (point: Point | undefined) => void;
+  labels?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,17 +37,14 @@ export function Plot({
         {labels}
       </View>
       {onPress ? (
-        <Pressable
+        <PressArea
           role="button"
           aria-label={summary}
           accessibilityHint={hint}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={() => onPress(undefined)}
           style={StyleSheet.absoluteFill}
-          onPress={(event) => {
-            rememberPress(event.nativeEvent.pageY);
-            onPress(pressPoint(event));
-          }}
+          onPress={(event) => onPress(event && pressPoint(event))}
         />
       ) : (
         <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />

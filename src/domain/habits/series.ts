@@ -1,91 +1,86 @@
 import { sequence, weekdayOf, type Day, type DayRange } from '../calendar';
-import { sum } from '../collections';
-import { rangeOf, scaleOf, type Period } from '../periods';
-import { completionsBetween, completionsOn } from './figures';
+import { sum, wholePercent } from '../collections';
+import { rangeOf, scaleOf, type Period, type PeriodScale } from '../periods';
+import { completionsBetween, rateOver, type CompletionRate } from './figures';
 import type { History } from './history';
+import { shadeOn } from './shades';
 
-/** 0 is nothing logged, 1 and 2 are part of a daily target, 3 is a full day. */
-export type Shade = 0 | 1 | 2 | 3;
-
-export function shadeOn(history: History, day: Day): Shade {
-  const done = completionsOn(history, day);
-  if (done === 0) return 0;
-  if (history.period !== 'daily' || history.verdictOf(day) === 'met') return 3;
-  return done * 2 < history.targetOf(day) ? 1 : 2;
-}
-
-export interface HeatmapSeries extends DayRange {
-  /** One shade a day from `first`, which starts a week, through `last`, which is today at the latest. */
-  shades: Shade[];
-  /** The met weeks or months in view, cut to the weeks shown. */
-  metRanges: DayRange[];
-}
-
-export function heatmapSeries(
-  history: History,
-  firstWeek: number,
-  lastWeek: number,
-): HeatmapSeries {
-  const weeks = scaleOf('weekly', history.weekStart);
-  const first = weeks.firstDayOf(firstWeek);
-  const end = rangeOf(weeks, lastWeek).last;
-  const last = Math.min(end, history.today);
-  const periods =
-    history.period === 'daily'
-      ? []
-      : sequence(history.scale.indexOf(first), history.scale.indexOf(last));
-  return {
-    first,
-    last,
-    shades: sequence(first, last).map((day) => shadeOn(history, day)),
-    metRanges: periods
-      .filter((index) => history.verdictOf(index) === 'met')
-      .map(history.rangeOf)
-      .map((range) => ({ first: Math.max(range.first, first), last: Math.min(range.last, end) })),
-  };
-}
+export const rateOf = (met: number, of: number): CompletionRate | null =>
+  of === 0 ? null : { met, of, percent: wholePercent(met, of) };
 
 export interface PeriodBar extends DayRange {
   value: number;
-  /** Absent before the habit started. */
-  target: number | undefined;
-  state: 'met' | 'unmet' | 'open';
+  target: number;
+  state: 'met' | 'missed' | 'open' | 'rest' | 'off' | 'unstarted';
 }
 
-/** A daily habit grouped by week or month aims at the sum of its days' targets. */
-function targetOver(history: History, { first, last }: DayRange): number | undefined {
-  if (last < history.startDay) return undefined;
-  const { scale, startDay, targetOf } = history;
-  return sum(sequence(scale.indexOf(Math.max(first, startDay)), scale.indexOf(last)).map(targetOf));
+function stateOf(history: History, index: number): PeriodBar['state'] {
+  if (index < history.firstPeriod) return 'unstarted';
+  const verdict = history.verdictOf(index);
+  // Today is open even when it is off, but it asks for nothing.
+  if (history.period === 'daily' && verdict !== 'met' && history.isOff(index))
+    return history.isResting(index) ? 'rest' : 'off';
+  return verdict === 'excused' ? 'rest' : verdict;
 }
 
-export function periodBars(
-  history: History,
-  grouping: Period,
-  firstIndex: number,
-  lastIndex: number,
-): PeriodBar[] {
-  const scale = scaleOf(grouping, history.weekStart);
-  return sequence(firstIndex, lastIndex).map((index) => {
-    const range = rangeOf(scale, index);
-    const value = completionsBetween(history, range.first, range.last);
-    const target = targetOver(history, range);
-    const shortOfTarget = range.last >= history.today ? 'open' : 'unmet';
-    return {
-      ...range,
-      value,
-      target,
-      state: value >= (target ?? Infinity) ? 'met' : shortOfTarget,
-    };
+/** One of the habit's own periods against its target. */
+export function periodBar(history: History, index: number): PeriodBar {
+  return {
+    ...history.rangeOf(index),
+    value: history.progressOf(index),
+    target: history.targetOf(index),
+    state: stateOf(history, index),
+  };
+}
+
+export interface GroupedBar {
+  /** Completions out of those asked for; `null` when none was. */
+  done: CompletionRate | null;
+  hasRest: boolean;
+}
+
+/** A week or month of a daily habit. Only a missed day asks for more than it got. */
+export function groupedBar(history: History, range: DayRange): GroupedBar {
+  const { startDay, today, targetOf, progressOf, verdictOf, isResting } = history;
+  const days = sequence(Math.max(range.first, startDay), Math.min(range.last, today));
+  const asked = days.map((day) => (verdictOf(day) === 'missed' ? targetOf(day) : progressOf(day)));
+  return {
+    done: rateOf(completionsBetween(history, range.first, range.last), sum(asked)),
+    hasRest: days.some(isResting),
+  };
+}
+
+/**
+ * For each weekday, from the week's first: the share of its due days that were met or, for a weekly
+ * or monthly habit, logged. Days off are left out, and so is today until it is done.
+ */
+export function weekdayRates(history: History): { weekday: number; rate: CompletionRate | null }[] {
+  const { startDay, today, weekStart, isOff } = history;
+  const weeks = scaleOf('weekly', weekStart);
+  const { first, last } = rangeOf(weeks, weeks.indexOf(startDay));
+  return sequence(first, last).map((firstOfItsKind) => {
+    let [met, of] = [0, 0];
+    for (let day = firstOfItsKind; day <= today; day += 7) {
+      if (day < startDay || isOff(day)) continue;
+      const isDone = shadeOn(history, day) === 'full';
+      if (isDone) met++;
+      if (isDone || day < today) of++;
+    }
+    return { weekday: weekdayOf(firstOfItsKind), rate: rateOf(met, of) };
   });
 }
 
-/** All-time completions for each weekday, from the week's first day. */
-export function weekdayTotals(history: History): { weekday: number; total: number }[] {
-  const weeks = scaleOf('weekly', history.weekStart);
-  const { first, last } = rangeOf(weeks, weeks.indexOf(history.startDay));
-  return sequence(first, last).map((day) => ({
-    weekday: weekdayOf(day),
-    total: completionsBetween(history, day, history.today, 7),
-  }));
+/** Enough periods that one miss does not swing the line from top to bottom. */
+export const PERIODS_PER_RATE: Record<Period, number> = { daily: 30, weekly: 8, monthly: 6 };
+
+/** How far apart the points of the rate over time are. */
+export const rateSteps = ({ period, weekStart }: History): PeriodScale =>
+  scaleOf(period === 'monthly' ? 'monthly' : 'weekly', weekStart);
+
+/** The rate over the periods that had ended when a step did, or by today. */
+export function rateAfter(history: History, step: number): { day: Day; value: number | null } {
+  const { last } = rangeOf(rateSteps(history), step);
+  const unended = history.scale.indexOf(Math.min(last + 1, history.today));
+  const rate = rateOver(history, unended - PERIODS_PER_RATE[history.period], unended - 1);
+  return { day: Math.min(last, history.today), value: rate && rate.percent };
 }

@@ -10,7 +10,7 @@ import { IfPresent } from '@/screens/shared/IfPresent';
 import { HabitDetail } from './detail/HabitDetail';
 import { HabitEditor } from './editor/HabitEditor';
 import { HabitList } from './HabitList';
-import { WeekOverview } from './overview/WeekOverview';
+import { Review } from './overview/Review';
 
 const useHabit = (id: string): Habit | null => useJournal((state) => findHabit(state, id) ?? null);
 
@@ -36,11 +36,6 @@ function New(): ReactElement {
 
 export function HabitsTab(): ReactElement {
   return (
-    <ListTabStack
-      tab="habits"
-      List={HabitList}
-      Overview={WeekOverview}
-      screens={{ Detail, Edit, New }}
-    />
+    <ListTabStack tab="habits" List={HabitList} Overview={Review} screens={{ Detail, Edit, New }} />
   );
 }

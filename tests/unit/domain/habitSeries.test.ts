@@ -1,106 +1,136 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { toDay, toIsoDate, weekdayOf } from '@/domain/calendar';
+import { sequence, toDay } from '@/domain/calendar';
 import { sum } from '@/domain/collections';
 import { totalCompletions } from '@/domain/habits/figures';
-import { heatmapSeries, periodBars, shadeOn, weekdayTotals } from '@/domain/habits/series';
-import { PERIODS, scaleOf } from '@/domain/periods';
+import { groupedBar, periodBar } from '@/domain/habits/series';
+import { metRangesIn, shadeOn, shadesOver } from '@/domain/habits/shades';
+import { placeInWeek, rangeOf, scaleOf } from '@/domain/periods';
 
 import { anyHabitCase, historyFor } from '../../support/habitCases';
 import { aHabit } from '../../support/records';
 
-const lastWeeks = (history, count) => {
-  const week = scaleOf('weekly', history.weekStart).indexOf(history.today);
-  return heatmapSeries(history, week - count + 1, week);
-};
+const june = (first, last) => ({
+  first: toDay('2026-05-31') + first,
+  last: toDay('2026-05-31') + last,
+});
+
+/** A habit created on Monday 1 June, with a count for each day from then. */
+const fromJune = (habit, counts, { rests, today = '2026-06-10' } = {}) =>
+  historyFor({
+    habit: aHabit({ createdAt: '2026-06-01T08:00', ...habit }),
+    countsByDate: Object.fromEntries(
+      counts.map((count, day) => [`2026-06-${String(day + 1).padStart(2, '0')}`, count]),
+    ),
+    rests,
+    today,
+  });
+
+const barsOf = (history) =>
+  sequence(history.firstPeriod - 1, history.currentPeriod).map((index) =>
+    periodBar(history, index),
+  );
 
 test.each([
   ['mon', 0],
   ['sun', 1],
 ])('with weeks from %s, Monday is in row %i', (weekStart, row) => {
-  const { first, shades } = lastWeeks(
-    historyFor({
-      habit: aHabit(),
-      countsByDate: { '2026-06-01': 1 },
-      today: '2026-06-10',
-      weekStart,
-    }),
-    4,
+  expect(placeInWeek(toDay('2026-06-01'), weekStart)).toBe(row);
+  expect(placeInWeek(toDay('1969-12-01'), weekStart)).toBe(row);
+});
+
+test('a day is shaded by its logs first, and is a miss only if it was due', () => {
+  const history = fromJune(
+    { target: 8, weekdays: ['mon', 'tue', 'wed', 'thu'] },
+    [3, 4, 8, 0, 0, 0, 8],
+    {
+      rests: [{ from: '2026-06-03', until: '2026-06-05' }],
+      today: '2026-06-08',
+    },
   );
-  expect(shades.indexOf(3) % 7).toBe(row);
-  expect(weekdayOf(first + row)).toBe(1);
-});
-
-test('part of a daily target has its own shades', () => {
-  const history = historyFor({
-    habit: aHabit({ target: 8 }),
-    countsByDate: { '2026-06-07': 3, '2026-06-08': 4, '2026-06-09': 8 },
-    today: '2026-06-10',
-  });
-  expect([7, 8, 9, 10].map((day) => shadeOn(history, toDay('2026-06-01') + day - 1))).toEqual([
-    1, 2, 3, 0,
-  ]);
-});
-
-test('a met month is marked only as far as the weeks shown', () => {
-  const { metRanges } = lastWeeks(
-    historyFor({
-      habit: aHabit({ period: 'monthly' }),
-      countsByDate: { '2026-05-02': 1 },
-      today: '2026-06-10',
-    }),
-    3,
+  expect(shadesOver(history, june(0, 9)).join(' ')).toBe(
+    'outside little most full rest rest off full none outside',
   );
-  expect(metRanges.map(({ first, last }) => [first, last].map(toIsoDate))).toEqual([
-    ['2026-05-25', '2026-05-31'],
+});
+
+test('a met month is marked only as far as the days shown', () => {
+  const history = fromJune({ period: 'monthly' }, [1], { today: '2026-07-10' });
+  expect(metRangesIn(history, june(22, 42))).toEqual([june(22, 30)]);
+});
+
+test('bars step with the target, and tell every kind of day apart', () => {
+  const history = fromJune(
+    {
+      target: 2,
+      weekdays: ['tue', 'thu', 'fri'],
+      pastTargets: [{ until: '2026-06-01', target: 1 }],
+    },
+    [1, 1, 0, 0, 1],
+    { rests: [{ from: '2026-06-04', until: '2026-06-04' }], today: '2026-06-05' },
+  );
+  expect(barsOf(history).map(({ value, target, state }) => `${value}/${target} ${state}`)).toEqual([
+    '0/1 unstarted',
+    '1/1 met',
+    '1/2 missed',
+    '0/2 off',
+    '0/2 rest',
+    '1/2 open',
   ]);
 });
 
-test('bars step with the target, and tell met, unmet and open apart', () => {
-  const habit = aHabit({
-    target: 2,
-    createdAt: '2026-06-08T08:00',
-    pastTargets: [{ until: '2026-06-08', target: 1 }],
+test('a week with a rest is drawn as one only if it was excused', () => {
+  const history = fromJune({ period: 'weekly', target: 3 }, [1], {
+    rests: [{ from: '2026-06-05', until: '2026-06-10' }],
+    today: '2026-06-15',
   });
-  const history = historyFor({
-    habit,
-    countsByDate: { '2026-06-08': 1, '2026-06-09': 1, '2026-06-10': 1 },
-    today: '2026-06-10',
-  });
-  expect(
-    periodBars(history, 'daily', history.today - 3, history.today).map(
-      ({ value, target, state }) => [value, target, state],
-    ),
-  ).toEqual([
-    [0, undefined, 'unmet'],
-    [1, 1, 'met'],
-    [1, 2, 'unmet'],
-    [1, 2, 'open'],
-  ]);
-  const week = scaleOf('weekly', 'mon').indexOf(history.today);
-  expect(periodBars(history, 'weekly', week, week)).toMatchObject([
-    { value: 3, target: 13, state: 'open' },
+  expect(barsOf(history).map(({ state }) => state)).toEqual([
+    'unstarted',
+    'rest',
+    'missed',
+    'open',
   ]);
 });
 
-test('every grouping of the bars, and the weekdays, add up to the total', () => {
+test('a grouped bar is the share done, leaving out rests, today and days to come', () => {
+  const doneIn = (...args) => groupedBar(fromJune({}, ...args), june(1, 30));
+  expect(doneIn(Array(29).fill(1), { today: '2026-07-01' }).done).toEqual({
+    met: 29,
+    of: 30,
+    percent: 97,
+  });
+  expect(doneIn([1, 1, 1, 0], { rests: [{ from: '2026-06-05', until: '2026-06-09' }] })).toEqual({
+    done: { met: 3, of: 4, percent: 75 },
+    hasRest: true,
+  });
+  expect(doneIn([], { rests: [{ from: '2026-06-01' }] })).toEqual({ done: null, hasRest: true });
+});
+
+test('every grouping of the bars adds up to the total', () => {
+  fc.assert(
+    fc.property(anyHabitCase, fc.constantFrom('weekly', 'monthly'), (habitCase, grouping) => {
+      const history = historyFor(habitCase);
+      const total = totalCompletions(history);
+      expect(sum(barsOf(history).map(({ value }) => value))).toBe(total);
+      if (history.period !== 'daily') return;
+      const scale = scaleOf(grouping, history.weekStart);
+      const shares = sequence(
+        scale.indexOf(history.startDay),
+        scale.indexOf(history.today),
+      ).flatMap((index) => groupedBar(history, rangeOf(scale, index)).done ?? []);
+      expect(sum(shares.map(({ met }) => met))).toBe(total);
+      expect(shares.filter(({ percent }) => percent > 100)).toEqual([]);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('no day off is ever shaded as a miss', () => {
   fc.assert(
     fc.property(anyHabitCase, (habitCase) => {
       const history = historyFor(habitCase);
-      const total = totalCompletions(history);
-      for (const grouping of history.period === 'daily' ? PERIODS : [history.period]) {
-        const { indexOf } = scaleOf(grouping, history.weekStart);
-        expect(
-          sum(
-            periodBars(history, grouping, indexOf(history.startDay), indexOf(history.today)).map(
-              ({ value }) => value,
-            ),
-          ),
-        ).toBe(total);
-      }
-      expect(sum(weekdayTotals(history).map((weekday) => weekday.total))).toBe(total);
+      const daysOff = sequence(history.startDay, history.today).filter(history.isOff);
+      expect(daysOff.map((day) => shadeOn(history, day))).not.toContain('none');
     }),
-    { numRuns: 300 },
   );
 });

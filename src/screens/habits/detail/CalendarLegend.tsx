@@ -1,54 +1,51 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SHADE_OPACITY } from '@/components/charts/Heatmap';
-import { Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
+import { Legend, LegendKey, ShadeKey } from '@/components/charts/Legend';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
-import { space } from '@/theme/metrics';
+import { radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 
-function Key({ label, swatches }: { label: string; swatches: ViewStyle[] }): ReactElement {
-  return (
-    <Row gap="xs">
-      {swatches.map((swatch, place) => (
-        <View key={place} style={[styles.swatch, swatch]} />
-      ))}
-      <Text variant="small" tone="secondary">
-        {label}
-      </Text>
-    </Row>
-  );
+interface Props {
+  habit: Habit;
+  color: string;
+  hasRests: boolean;
+  hasNotes: boolean;
 }
 
-export function CalendarLegend({ habit, color }: { habit: Habit; color: string }): ReactElement {
+export function CalendarLegend({ habit, color, hasRests, hasNotes }: Props): ReactElement {
   const { period, target, pastTargets = [] } = habit;
-  const full = { backgroundColor: color };
-  const hasParts =
-    period === 'daily' && [{ target }, ...pastTargets].some((entry) => entry.target > 1);
+  const { text } = usePalette();
+  const isDaily = period === 'daily';
+  const hasParts = isDaily && [{ target }, ...pastTargets].some((entry) => entry.target > 1);
   return (
-    <Row grow wrap gap="none" style={styles.legend} aria-hidden>
-      <Key label={t('charts.legend.none')} swatches={[{ backgroundColor: usePalette().track }]} />
+    <Legend>
+      <ShadeKey label={t('charts.legend.none')} shades={['none']} color={color} />
       {hasParts && (
-        <Key
-          label={t('charts.legend.part')}
-          swatches={[
-            { ...full, opacity: SHADE_OPACITY[1] },
-            { ...full, opacity: SHADE_OPACITY[2] },
-          ]}
-        />
+        <ShadeKey label={t('charts.legend.part')} shades={['little', 'most']} color={color} />
       )}
-      {period !== 'daily' && <Key label={t('charts.legend.logged')} swatches={[full]} />}
-      <Key
-        label={t(`charts.legend.${period}`)}
-        swatches={[period === 'daily' ? full : { ...full, height: 4 }]}
+      <ShadeKey
+        label={t(isDaily ? 'charts.legend.daily' : 'charts.legend.logged')}
+        shades={['full']}
+        color={color}
       />
-    </Row>
+      {!isDaily && (
+        <LegendKey label={t(`charts.legend.${period}`)}>
+          <View style={[styles.underline, { backgroundColor: color }]} />
+        </LegendKey>
+      )}
+      {hasRests && <ShadeKey label={t('charts.legend.rest')} shades={['rest']} color={color} />}
+      {hasNotes && (
+        <LegendKey label={t('charts.legend.note')}>
+          <View style={[styles.dot, { backgroundColor: text }]} />
+        </LegendKey>
+      )}
+    </Legend>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.snug, rowGap: space.xs },
-  swatch: { width: 12, height: 12, borderRadius: 3 },
+  underline: { width: 12, height: 4, borderRadius: radius.round },
+  dot: { width: 6, height: 6, borderRadius: radius.round },
 });

@@ -11,6 +11,7 @@ import { editRecord } from '@/navigation/actions';
 import { ArchivedNote } from '@/screens/shared/ArchivedNote';
 import { BlockedRemindersNote } from '@/screens/shared/BlockedRemindersNote';
 import { RecordActions } from '@/screens/shared/RecordActions';
+import { useReminderText } from '@/screens/shared/reminderWording';
 import { usePaneBack } from '@/screens/shared/usePaneBack';
 import { useHabitColor } from '@/theme/theme';
 
@@ -19,10 +20,14 @@ import { goalText } from '../wording';
 import { CalendarCard } from './CalendarCard';
 import { CompletionsCard } from './CompletionsCard';
 import { MilestoneCard } from './MilestoneCard';
+import { MoodLinkCard } from './MoodLinkCard';
 import { ProgressCard } from './ProgressCard';
+import { RateCard } from './RateCard';
 import { RunsCard } from './RunsCard';
 import { StreakTiles } from './StreakTiles';
 import { WeekdayCard } from './WeekdayCard';
+import { NotesCard } from '../notes/NotesCard';
+import { RestsCard } from '../rests/RestsCard';
 
 export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
   const { id, name, period, reminderTime, archived } = habit;
@@ -31,11 +36,7 @@ export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
   const valueName = useJournal((state) => findValue(state, habit.valueId)?.name);
   const header = {
     title: name,
-    subtitle: inLine(
-      goalText(habit),
-      valueName,
-      reminderTime && t('habits.reminderAt', { time: reminderTime }),
-    ),
+    subtitle: inLine(goalText(habit, history.weekStart), valueName, useReminderText(habit)),
     onBack: usePaneBack(),
     actions: (
       <RecordActions
@@ -57,8 +58,12 @@ export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
       <CalendarCard habit={habit} history={history} color={color} />
       <CompletionsCard key={period} history={history} color={color} />
       <MilestoneCard history={history} color={color} />
-      <RunsCard history={history} color={color} />
+      <RateCard history={history} color={color} />
       <WeekdayCard history={history} color={color} />
+      <MoodLinkCard history={history} color={color} />
+      <RunsCard history={history} color={color} />
+      <RestsCard habit={habit} />
+      <NotesCard habit={habit} />
     </Page>
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { totalCompletions } from '@/domain/habits/figures';
 import { nextMilestone } from '@/domain/habits/logging';
-import { currentStreak } from '@/domain/habits/streaks';
+import { bestStreak, currentStreak } from '@/domain/habits/streaks';
 import { t } from '@/i18n';
 import { dayAndMonth } from '@/i18n/dates';
 
@@ -18,16 +18,19 @@ export function MilestoneCard({ history, color }: CardProps): ReactElement {
   const { period, startDay, today } = history;
   const streak = currentStreak(history);
   const milestone = nextMilestone(streak);
+  // Past the last milestone, the mark to reach is one's own best.
+  const goal = milestone ?? bestStreak(history);
+  const left = lengthText(period, goal - streak);
   return (
-    <Card title={t('detail.milestone')}>
+    <Card title={t(milestone ? 'detail.milestone' : 'detail.yourBest')}>
       <MeterRow
         label={
-          milestone
-            ? t('detail.toMilestone', { left: lengthText(period, milestone - streak) })
-            : t('detail.pastMilestones')
+          goal === streak
+            ? t('detail.atBest')
+            : t(milestone ? 'detail.toMilestone' : 'detail.toBest', { left })
         }
-        figure={lengthText(period, milestone ?? streak)}
-        share={streak / (milestone ?? streak)}
+        figure={lengthText(period, goal)}
+        share={streak / goal}
         color={color}
       />
       <Row accessible>

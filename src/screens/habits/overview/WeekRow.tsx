@@ -2,62 +2,43 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHistory } from '@/application/selectors';
-import { useCardStyles } from '@/components/common/Card';
-import { Row } from '@/components/common/Stack';
 import { Titles } from '@/components/common/Titles';
-import { sequence, type Day } from '@/domain/calendar';
-import { completionsOn, standingOn } from '@/domain/habits/figures';
-import type { History } from '@/domain/habits/history';
-import { shadeOn } from '@/domain/habits/series';
-import { currentStreak } from '@/domain/habits/streaks';
-import type { Habit } from '@/domain/records/types';
+import { Touchable } from '@/components/common/Touchable';
+import { sequence } from '@/domain/calendar';
+import { completionsOn } from '@/domain/habits/figures';
+import { shadeOn } from '@/domain/habits/shades';
 import { t } from '@/i18n';
+import { spoken } from '@/i18n/phrases';
+import { showRecord } from '@/navigation/actions';
 import { space } from '@/theme/metrics';
 
-import { HabitIcon } from '../components/HabitIcon';
-import { ProgressLine } from '../components/ProgressLine';
-import { progressText } from '../wording';
-import { useWeekGrid } from './useWeekGrid';
+import type { RowProps } from './gridProps';
+import { weekTotalText } from './spanWording';
+import { useIsWide } from './useGridLayout';
 import { WeekCell } from './WeekCell';
+import { WeekDays } from './WeekDays';
+import { HabitIcon } from '../components/HabitIcon';
 
-function progressInWeek(history: History, days: Day[]): string {
-  const { period, today, scale, currentPeriod } = history;
-  if (days.includes(today)) return progressText(period, standingOn(history, today));
-  if (period === 'daily')
-    return t('overview.daysMet', {
-      met: days.filter((day) => history.verdictOf(day) === 'met').length,
-    });
-  const midweek = days[3] ?? today;
-  return progressText(
-    period,
-    standingOn(history, midweek),
-    scale.indexOf(midweek) !== currentPeriod,
-  );
-}
-
-export const WeekRow = memo(function WeekRow({
-  habit,
-  firstDay,
-}: {
-  habit: Habit;
-  firstDay: Day;
-}): ReactElement {
-  const card = useCardStyles();
-  const grid = useWeekGrid();
+export const WeekRow = memo(function WeekRow({ habit, first, last }: RowProps): ReactElement {
+  const isWide = useIsWide();
   const history = useHistory(habit);
-  const days = sequence(firstDay, firstDay + 6);
+  const total = weekTotalText(habit, history, { first, last });
   return (
-    <View style={[card.surface, styles.row, grid.hasNamesBeside && styles.beside]}>
-      <Row gap="snug" grow={grid.hasNamesBeside} accessible style={styles.name}>
+    <View style={[styles.row, isWide && styles.abreast]}>
+      <Touchable
+        testID={`review-row-${habit.id}`}
+        label={spoken(habit.name, total)}
+        accessibilityHint={t('overview.opensHabit')}
+        style={[styles.name, styles.abreast, isWide && styles.grown]}
+        onPress={() => showRecord('habits', habit.id)}
+      >
         <HabitIcon habit={habit} />
-        <Titles title={habit.name}>
-          <ProgressLine text={progressInWeek(history, days)} streak={currentStreak(history)} />
-        </Titles>
-      </Row>
-      <View style={grid.days}>
-        {days.map((day) => (
+        <Titles title={habit.name} subtitle={total} />
+      </Touchable>
+      <WeekDays>
+        {sequence(first, last).map((day) => (
           <WeekCell
-            key={day}
+            key={day - first}
             habit={habit}
             day={day}
             today={history.today}
@@ -65,13 +46,14 @@ export const WeekRow = memo(function WeekRow({
             shade={shadeOn(history, day)}
           />
         ))}
-      </View>
+      </WeekDays>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs },
-  beside: { flexDirection: 'row', alignItems: 'center' },
-  name: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  abreast: { flexDirection: 'row', alignItems: 'center' },
+  name: { gap: space.snug, paddingHorizontal: space.md },
+  grown: { flex: 1 },
 });

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { useViewpoint } from '@/application/selectors';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { partsOfDay, sequence, weekdayOf, type Day } from '@/domain/calendar';
+import { partsOfDay, sequence, weekdayOf, type DayRange } from '@/domain/calendar';
 import { weekdayName } from '@/i18n/dates';
 
-import { useWeekGrid } from './useWeekGrid';
+import { WeekDays } from './WeekDays';
 
-/** Hidden from screen readers: each cell says its own date. */
-export function WeekdayHeadings({ firstDay, today }: { firstDay: Day; today: Day }): ReactElement {
+export function WeekdayHeadings({ first, last }: DayRange): ReactElement {
+  const { today } = useViewpoint();
   return (
-    <View style={useWeekGrid().days} aria-hidden>
-      {sequence(firstDay, firstDay + 6).map((day) => (
+    <WeekDays>
+      {sequence(first, last).map((day) => (
         <Column key={day} grow>
           <Text variant="small" tone={day === today ? 'text' : 'secondary'} centered maxScale={1.3}>
             {weekdayName(weekdayOf(day), 'short')}
@@ -27,6 +27,6 @@ export function WeekdayHeadings({ firstDay, today }: { firstDay: Day; today: Day
           </Text>
         </Column>
       ))}
-    </View>
+    </WeekDays>
   );
 }

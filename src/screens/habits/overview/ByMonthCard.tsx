@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ShareBars } from '@/components/charts/ShareBars';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { partsOfDay, type DayRange } from '@/domain/calendar';
+import type { History } from '@/domain/habits/history';
+import { monthsOf } from '@/domain/periods';
+import { targetsMet } from '@/domain/review/figures';
+import { t } from '@/i18n';
+import { monthName } from '@/i18n/dates';
+import { spoken } from '@/i18n/phrases';
+import { usePalette } from '@/theme/theme';
+
+import { monthLabel, percentText } from '../chartWording';
+
+interface Props {
+  histories: readonly History[];
+  year: DayRange;
+  before: DayRange;
+  width: number;
+  grow: boolean;
+}
+
+export function ByMonthCard({ histories, year, before, width, grow }: Props): ReactElement {
+  const yearBefore = partsOfDay(before.first).year;
+  const marks = monthsOf(before).map((month) => targetsMet(histories, month)?.percent);
+  const bars = monthsOf(year).map((month, place) => ({
+    percent: targetsMet(histories, month)?.percent,
+    mark: marks[place],
+    label: monthLabel(month.first, width),
+    name: monthName(month.first, 'long'),
+  }));
+  const readings = bars.map(({ name, percent, mark }) => {
+    const value = spoken(
+      percent !== undefined && percentText(percent),
+      mark !== undefined && t('overview.markOf', { percent: mark, year: yearBefore }),
+    );
+    return value && t('common.named', { label: name, value });
+  });
+  const hasMarks = marks.some((mark) => mark !== undefined);
+  return (
+    <Card title={t('overview.byMonth')} gap="sm" grow={grow} style={styles.card}>
+      <ShareBars
+        bars={bars}
+        width={width}
+        height={108}
+        color={usePalette().accent}
+        summary={spoken(t('overview.byMonthSpoken'), ...readings)}
+      />
+      <Text variant="caption" tone="secondary">
+        {t(hasMarks ? 'overview.marksAre' : 'overview.barsAre', { year: yearBefore })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { justifyContent: 'space-between' } });

@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useViewpoint } from '@/application/selectors';
+import { useChartWidth } from '@/components/charts/ChartCard';
+import { Column } from '@/components/common/Stack';
+import { rangeOf } from '@/domain/periods';
+import { spanScale, type Span } from '@/domain/review/spans';
+import { space } from '@/theme/metrics';
+
+import { ByMonthCard } from './ByMonthCard';
+import { MoodLinksCard } from './MoodLinksCard';
+import { SpanTiles } from './SpanTiles';
+import { whenText } from './spanWording';
+import type { HabitHistory } from './useActiveHistories';
+import { useIsWide } from './useGridLayout';
+
+interface Props {
+  histories: readonly HabitHistory[];
+  span: Span;
+  /** Which week, month or year. */
+  index: number;
+}
+
+/** Everything above the grid. */
+export const SpanSummary = memo(function SpanSummary({
+  histories,
+  span,
+  index,
+}: Props): ReactElement {
+  const { today, weekStart } = useViewpoint();
+  const scale = spanScale(span, weekStart);
+  const range = rangeOf(scale, index);
+  const before = rangeOf(scale, index - 1);
+  const isWide = useIsWide();
+  const chartWidth = useChartWidth(isWide ? 2 : 1);
+  return (
+    <Column gap="snug" style={styles.summary}>
+      <SpanTiles
+        histories={histories}
+        range={range}
+        before={before}
+        when={whenText(span, before, today)}
+      />
+      {span === 'year' && (
+        <Column gap="snug" style={isWide && styles.abreast}>
+          <ByMonthCard
+            histories={histories}
+            year={range}
+            before={before}
+            width={chartWidth}
+            grow={isWide}
+          />
+          <MoodLinksCard histories={histories} grow={isWide} />
+        </Column>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: space.snug },
+  abreast: { flexDirection: 'row' },
+});
