@@ -5,7 +5,7 @@ import { Platform, TurboModuleRegistry } from 'react-native';
 import { Picker } from '@/components/forms/Picker';
 import { deviceHaptics } from '@/services/haptics/deviceHaptics';
 
-import { nativeModule, stub } from './nativeModules';
+import { stub } from './nativeModules';
 
 test('haptics ask for a light tick and a success, and a missing motor is no error', () => {
   const impact = stub('ExpoHaptics', 'impactAsync').mockRejectedValue(new Error('no vibrator'));

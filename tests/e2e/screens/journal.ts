@@ -1,4 +1,4 @@
-import { listRow } from '../app';
+import { chooseFromMenu, listRow } from '../app';
 import { seeded } from './fullJournal';
 import { press } from './steps';
 
@@ -16,6 +16,11 @@ export const journal = {
   values: ['/values'],
   value: [valuePath],
   rating: [valuePath, press('Rate alignment')],
+  'value in use': [
+    valuePath,
+    (page) => chooseFromMenu(page, 'Delete'),
+    (page) => page.getByRole('button', { name: /^Drop the task/ }).click(),
+  ],
   'value editor': ['/values/new', press('Save')],
   'task editor': [`/values/tasks/${seeded.tasks.at(-1).id}`],
 };
