@@ -16,16 +16,17 @@ const PLAIN_FORMS: Record<string, string> = {
   '”': '"',
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+const withPlainForms = (text: string): string =>
+  text.replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character);
+
+// Anything but ASCII, and the dashes and curly quotes that keyboards put in.
+const MAY_HAVE_ACCENTS = /[\u0080-\u200f\u2028-\uffff]/;
 
 /** Text as search sees it: without letter case or accents. */
 export function fold(text: string): string {
-  return text
-    .toUpperCase()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(ACCENTS, '')
-    .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character)
-    .normalize('NFC');
+  if (!MAY_HAVE_ACCENTS.test(text)) return withPlainForms(text.toLowerCase());
+  const unaccented = text.toUpperCase().toLowerCase().normalize('NFD').replace(ACCENTS, '');
+  return withPlainForms(unaccented).normalize('NFC');
 }
 
 export function compareText(a: string, b: string): number {

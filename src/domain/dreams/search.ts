@@ -15,9 +15,8 @@ export interface DreamFilter {
 }
 
 export function searchable(entry: DreamEntry): SearchableDream {
-  // A typed word holds no space, so each of the dream's words is needed only once.
-  const words = new Set(`${entry.dream.title} ${entry.dream.text}`.split(' '));
-  return { summary: summaryOf(entry), foldedWords: fold([...words].join(' ')) };
+  const { title, text } = entry.dream;
+  return { summary: summaryOf(entry), foldedWords: fold(`${title}\n${text}`) };
 }
 
 /** Keeps the dreams that hold every typed word, the tag and the emotion. */

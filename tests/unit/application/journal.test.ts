@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { replaceJournal } from '@/application/backup';
 import { beginDraft, deleteDream, discardDraft, keepDraft, saveDream } from '@/application/dreams';
 import { readRatings } from '@/application/queries/values';
 import { useJournal } from '@/application/store';
 import { setTaskStatus } from '@/application/tasks';
 import { archiveValue, deleteValue, restoreValue, saveRating } from '@/application/values';
 
+import { restore } from '../../support/backups';
 import { lastToast, pressInToast } from '../../support/observe';
-import { aDream, aHabit, aJournal, aRating, aTask, aValue } from '../../support/records';
+import { aBackup, aDream, aHabit, aJournal, aRating, aTask, aValue } from '../../support/records';
 import { startOnStandIns } from '../../support/standIns';
 
 describe('a draft', () => {
@@ -18,7 +18,7 @@ describe('a draft', () => {
     ['Save', () => saveDream({ dream, elements: [], emotions: [] }, dream.id)],
     ['Discard', () => discardDraft(dream.id)],
     ['Delete', () => deleteDream(dream.id)],
-    ['Replace', () => replaceJournal({ journal: aJournal({ dreams: [dream] }) })],
+    ['Replace', () => restore(aBackup({ dreams: [dream] }))],
   ])('is cleared by %s, and a late autosave cannot bring it back', async (_, end) => {
     const { repository } = await startOnStandIns({ journal: { dreams: [dream] } });
     const session = beginDraft(dream.id);

@@ -19,7 +19,8 @@ import { goalText, lengthText } from '@/screens/habits/wording';
 function LinkedHabit({ habit }: { habit: Habit }): ReactElement {
   const history = useHistory(habit);
   const rate = completionRate(history);
-  const goal = goalText(habit);
+  const weekStart = useJournal((state) => state.settings.weekStart);
+  const goal = goalText(habit, weekStart);
   const figures = habit.archived
     ? [t('values.habitArchived')]
     : [
