@@ -8,7 +8,7 @@ import { BackupError, type BackupHead } from '@/domain/backup/format';
 import { readBackup, type BackupSource } from '@/domain/backup/read';
 import type { IsoDateTime } from '@/domain/datetime';
 import { countsAfter, outcomeOf } from '@/domain/merge/outcome';
-import { stretch, type OnProgress } from '@/domain/progress';
+import { letScreenDraw, stretch, type OnProgress } from '@/domain/progress';
 import { recordOf } from '@/domain/records/journal';
 import { services } from '@/services';
 import type { StagedFile } from '@/services/repository/types';
@@ -56,8 +56,6 @@ export async function previewBackup(
     throw error;
   }
 }
-
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /** Checks a file without the database, which may be damaged. Only repeated ids go unnoticed. */
 export async function checkBackup(

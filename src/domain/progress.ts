@@ -16,3 +16,12 @@ export function stretch(onProgress: OnProgress | undefined, from: number, to: nu
 }
 
 export const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Does `work` while the database runs a query on its own thread. The pause lets the query get going. */
+export async function alongside<Result>(
+  query: Promise<Result>,
+  work: () => unknown,
+): Promise<Result> {
+  const [result] = await Promise.all([query, Promise.race([query, letScreenDraw()]).then(work)]);
+  return result;
+}

@@ -1,11 +1,10 @@
-import type { OnProgress } from '../progress';
+import { alongside, type OnProgress } from '../progress';
 import type { Entry } from './entries';
 import { BackupError, MAX_BACKUP_BYTES, type BackupHead } from './format';
 import { inspectBackup } from './inspection';
 import { createJsonStream } from './jsonStream';
 import type { Entries, EntryList } from '../records/journal';
 
-const BYTES_PER_READ = 256 * 1024;
 const BYTES_PER_BATCH = 1024 * 1024;
 
 export interface BackupSource {
@@ -48,12 +47,10 @@ export async function readBackup(
   let [offset, isRead] = [0, false];
 
   async function readBatch(): Promise<void> {
-    for (const end = offset + BYTES_PER_BATCH; offset < end && !isRead;) {
-      const bytes = await source.read(offset, BYTES_PER_READ).catch(refuseAsUnreadable);
-      json.write(decode(bytes));
-      offset += bytes.length;
-      isRead = bytes.length === 0 || offset >= source.size;
-    }
+    const bytes = await source.read(offset, BYTES_PER_BATCH).catch(refuseAsUnreadable);
+    json.write(decode(bytes));
+    offset += bytes.length;
+    isRead = bytes.length === 0 || offset >= source.size;
     onProgress?.(isRead ? 1 : offset / source.size);
   }
 
@@ -64,8 +61,7 @@ export async function readBackup(
   }
 
   await readBatch();
-  // The database stores one batch on its own thread while the next is read.
-  while (!isRead) await Promise.all([keepBatch(), readBatch()]);
+  while (!isRead) await alongside(keepBatch(), readBatch);
   json.end();
   const head = inspection.conclude();
   await keepBatch();

@@ -20,7 +20,11 @@ const lengthUpTo = (limit: number): z.core.$ZodCheck<string> =>
 
 type Text = z.ZodMiniString<string>;
 
-export const anyText: Text = z.string().check(z.overwrite(mendSurrogates));
+// Looking is much faster than replacing, and a large file has a million texts.
+const mended = (text: string): string =>
+  /[\ud800-\udfff]/.test(text) ? mendSurrogates(text) : text;
+
+export const anyText: Text = z.string().check(z.overwrite(mended));
 export const textUpTo = (limit: number): Text => anyText.check(lengthUpTo(limit));
 export const nameUpTo = (limit: number): Text =>
   textUpTo(limit).check(rule('required', (text: string) => !isBlank(text)));

@@ -1,3 +1,5 @@
+import { alongside } from '@/domain/progress';
+
 import { ROWS_PER_STATEMENT } from './pages';
 import type { Page, RowOf, TableName, Tables } from './types';
 
@@ -42,10 +44,10 @@ export async function salvage<Table extends TableName>(
   // Damage can make two ids equal, and put places out of order.
   const seen = new Set<string>();
   const isFirstSight = ({ id }: { id: string }): boolean => seen.size < seen.add(id).size;
-  let place = 0;
-  for (let page = await pageAfter(place); page; page = await pageAfter(place)) {
-    visit(isSound ? page.rows : page.rows.filter(isFirstSight));
+  for (let place = 0, page = await pageAfter(place); page;) {
+    const rows = isSound ? page.rows : page.rows.filter(isFirstSight);
     place = Math.max(page.lastPlace, place + 1);
+    page = await alongside(pageAfter(place), () => visit(rows));
   }
   return isSound && !hasHoles;
 }

@@ -110,6 +110,8 @@ export interface Stage {
   /** The file's copy of each row that both sides hold in different forms. */
   changedInFile: Reader;
   add(list: EntryList, rows: readonly RowOf[EntryList][]): Promise<void>;
+  /** Only for speed, and too slow to do for files that do not need it. */
+  indexLogsByDay(): Promise<void>;
   firstRepeatedId(list: EntryList): Promise<{ place: number; id: string } | undefined>;
   /** Adds to the journal what it lacks of the file's next `limit` rows. */
   copyNew(list: EntryList, afterPlace: number, limit: number): Promise<void>;

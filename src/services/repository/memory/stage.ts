@@ -39,6 +39,7 @@ export function memoryStage(
     async add(list, rows) {
       staged[list] = staged[list].concat(copyOf<Row[]>(rows));
     },
+    indexLogsByDay: async () => undefined,
     async firstRepeatedId(list) {
       const seen = new Set<string>();
       const repeat = staged[list].find(({ id }) => seen.size === seen.add(id).size);

@@ -13,8 +13,6 @@ import type { MergePlan } from './types';
 
 const ROWS_PER_COPY = 20_000;
 const SHARE_SPENT_COPYING = 0.9;
-// Logs are most of a journal and rarely differ from its backup, so those that agree are left in place.
-const REPLACED_IN_PLACE = ['habits', 'habitLogs'] as const;
 
 async function copyNew(
   { stage }: Tables,
@@ -59,19 +57,26 @@ export async function applyMerge(
   onProgress?.(1);
 }
 
+/** Logs are most of a journal and rarely differ from its backup, so those that agree stay in place. */
 export async function applyReplacement(
   tables: Tables,
+  { arriving, differing }: MergePlan,
   settings: Settings,
   onProgress?: OnProgress,
 ): Promise<void> {
+  const { stage } = tables;
+  const overwrite = (list: EntryList): Promise<void> =>
+    eachPage(stage.changedInFile, list, (rows) => tables.upsert(list, rows));
+
+  await stage.deleteOnlyOnDevice('habitLogs');
   for (const table of CHILDREN_FIRST) {
-    const inPlace = REPLACED_IN_PLACE.find((list) => list === table);
-    await (inPlace ? tables.stage.deleteOnlyOnDevice(inPlace) : tables.delete(table, {}));
+    if (table !== 'habits' && table !== 'habitLogs') await tables.delete(table, {});
   }
-  const hasShared = (await tables.count('habits', {})) > 0;
-  await copyNew(tables, ENTRY_LISTS, onProgress);
-  for (const list of hasShared ? REPLACED_IN_PLACE : [])
-    await eachPage(tables.stage.changedInFile, list, (rows) => tables.upsert(list, rows));
+  const copied = ENTRY_LISTS.filter((list) => list !== 'habitLogs' || arriving[list] > 0);
+  await copyNew(tables, copied, onProgress);
+  await overwrite('habits');
+  if (differing.has('habitLogs')) await overwrite('habitLogs');
+  await stage.deleteOnlyOnDevice('habits');
   await tables.upsert('settings', [{ ...settings, id: SETTINGS_ID }]);
   await tables.recount('everything');
   onProgress?.(1);

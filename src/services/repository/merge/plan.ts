@@ -43,6 +43,7 @@ async function planUnion(tables: Tables): Promise<MergePlan> {
     doubleDays: [],
     habits: [],
     arriving,
+    differing: new Set(),
     save: recordOf(ENTRY_LISTS, (): never[] => []),
     gone: recordOf(ENTRY_LISTS, () => new Set()),
   };

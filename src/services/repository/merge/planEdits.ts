@@ -101,8 +101,9 @@ export async function planEdits(tables: Tables, zone: Zone, plan: MergePlan): Pr
   for (const list of COUNTED_LISTS) {
     if (list === 'dreams') await planDreams(tables, zone, plan);
     else if (plan.counts[list].inFile > plan.arriving[list])
-      await eachPage(tables.stage.changedInFile, list, (rows) =>
-        mergeCopies(tables, list, rows, zone, plan),
-      );
+      await eachPage(tables.stage.changedInFile, list, (rows) => {
+        plan.differing.add(list);
+        return mergeCopies(tables, list, rows, zone, plan);
+      });
   }
 }

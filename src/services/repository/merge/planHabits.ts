@@ -90,7 +90,8 @@ export async function planHabits(
   shift(await selectByIds(tables, 'habitLogs', leaving), -1);
   shift(plan.save.habitLogs, 1);
 
-  if (plan.arriving.habitLogs === 0) return;
+  if (plan.arriving.habitLogs === 0 || plan.habits.length === 0) return;
+  await tables.stage.indexLogsByDay();
   const advance = progressThrough(plan.habits.length, onProgress);
   for (const { after } of plan.habits) {
     await planArrivingLogs(tables, after, plan);

@@ -1,13 +1,17 @@
+import type { RecordPlace } from '@/domain/backup/format';
 import { chunksOf } from '@/domain/collections';
 import type { Zone } from '@/domain/datetime';
-import { ENTRY_LISTS, type EntryList } from '@/domain/records/journal';
+import type { OnProgress } from '@/domain/progress';
+import { ENTRY_LISTS, type Entries, type EntryList } from '@/domain/records/journal';
 
 import { failAs, StorageError } from '../errors';
-import { ROWS_PER_STATEMENT } from '../pages';
-import type { Database, RowOf, StagedFile, Tables } from '../types';
+import type { Database, RowOf, Stage, StagedFile, Tables } from '../types';
 import { applyMerge, applyReplacement } from './apply';
 import { planMerge } from './plan';
 import type { MergePlan } from './types';
+
+// Enough for a piece of a file to go as one statement.
+const ROWS_PER_BATCH = 12_000;
 
 interface Journal extends Pick<Database, 'read' | 'write'> {
   /** Goes up with every write. */
@@ -15,64 +19,57 @@ interface Journal extends Pick<Database, 'read' | 'write'> {
   onMerged(): void;
 }
 
+async function addBatch(stage: Stage, batch: Entries): Promise<void> {
+  for (const list of ENTRY_LISTS) {
+    for (const rows of chunksOf<RowOf[EntryList]>(batch[list] ?? [], ROWS_PER_BATCH))
+      await stage.add(list, rows);
+  }
+}
+
+async function firstRepeatedId(stage: Stage): Promise<RecordPlace | undefined> {
+  for (const list of ENTRY_LISTS) {
+    const repeat = await stage.firstRepeatedId(list);
+    if (repeat) return { list, ...repeat };
+  }
+  return undefined;
+}
+
 /** A database has one stage. A file that has lost it to a later one can neither use nor close it. */
 export function createStaging(
   database: Database,
-  { read, write, revision, onMerged }: Journal,
+  journal: Journal,
 ): (zone: Zone) => Promise<StagedFile> {
   let current: StagedFile | undefined;
 
   return async (zone) => {
     let planned: { plan: MergePlan; revision: number } | undefined;
-    const whileStaged =
-      <Result>(job: (tables: Tables) => Promise<Result>) =>
-      (tables: Tables): Promise<Result> =>
-        current === staged ? job(tables) : Promise.reject(new StorageError('write'));
+    const ifStaged =
+      (run: Database['read']): Database['read'] =>
+      (job) =>
+        run((tables) =>
+          current === staged ? job(tables) : Promise.reject(new StorageError('write')),
+        );
+    const [read, write] = [ifStaged(journal.read), ifStaged(journal.write)];
+
+    async function freshPlan(tables: Tables, onProgress?: OnProgress): Promise<MergePlan> {
+      const revision = journal.revision();
+      if (planned?.revision !== revision)
+        planned = { plan: await planMerge(tables, zone, onProgress), revision };
+      return planned.plan;
+    }
 
     const staged: StagedFile = {
-      add: (batch) =>
-        read(
-          whileStaged(async ({ stage }) => {
-            for (const list of ENTRY_LISTS) {
-              for (const rows of chunksOf<RowOf[EntryList]>(
-                batch[list] ?? [],
-                2 * ROWS_PER_STATEMENT,
-              ))
-                await stage.add(list, rows);
-            }
-          }),
-        ),
-
-      firstRepeatedId: () =>
-        read(
-          whileStaged(async ({ stage }) => {
-            for (const list of ENTRY_LISTS) {
-              const repeat = await stage.firstRepeatedId(list);
-              if (repeat) return { list, ...repeat };
-            }
-            return undefined;
-          }),
-        ),
-
-      plan: (onProgress) =>
-        read(
-          whileStaged(async (tables) => {
-            planned = { plan: await planMerge(tables, zone, onProgress), revision: revision() };
-            return planned.plan;
-          }),
-        ),
-
+      add: (batch) => read(({ stage }) => addBatch(stage, batch)),
+      firstRepeatedId: () => read(({ stage }) => firstRepeatedId(stage)),
+      plan: (onProgress) => read((tables) => freshPlan(tables, onProgress)),
       merge: (answer, onProgress) =>
-        write(
-          whileStaged(async (tables) => {
-            const plan =
-              planned?.revision === revision() ? planned.plan : await planMerge(tables, zone);
-            await applyMerge(tables, plan, answer, onProgress);
-          }),
-        ).then(onMerged),
-
+        write(async (tables) =>
+          applyMerge(tables, await freshPlan(tables), answer, onProgress),
+        ).then(journal.onMerged),
       replace: (settings, onProgress) =>
-        write(whileStaged((tables) => applyReplacement(tables, settings, onProgress))),
+        write(async (tables) =>
+          applyReplacement(tables, await freshPlan(tables), settings, onProgress),
+        ),
 
       async close() {
         if (current !== staged) return;

@@ -8,6 +8,8 @@ import type { EntryList, EntryOf } from '@/domain/records/journal';
 export interface MergePlan extends MergeFacts {
   /** How many rows only the file holds. */
   arriving: Record<EntryList, number>;
+  /** The lists, other than dreams, in which both sides hold some row in different forms. */
+  differing: Set<EntryList>;
   save: { [List in EntryList]: EntryOf[List][] };
   /** Ids that must not be in the journal afterwards, whichever side holds them. */
   gone: Record<EntryList, Set<string>>;

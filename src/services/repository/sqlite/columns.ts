@@ -1,6 +1,7 @@
 import type { RowOf, TableName } from '../types';
 
-type Kind = 'plain' | 'boolean' | 'json';
+/** `long` is text that can make a few thousand rows too many to read at once. */
+type Kind = 'plain' | 'long' | 'boolean' | 'json';
 
 /** Each field has a column of the same name. The type makes a forgotten field a compile error. */
 const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
@@ -19,7 +20,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     id: 'plain',
     name: 'plain',
     domain: 'plain',
-    description: 'plain',
+    description: 'long',
     importance: 'plain',
     archived: 'boolean',
     updatedAt: 'plain',
@@ -30,7 +31,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     valueId: 'plain',
     date: 'plain',
     score: 'plain',
-    note: 'plain',
+    note: 'long',
     updatedAt: 'plain',
     fieldStamps: 'json',
   },
@@ -39,9 +40,9 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     valueId: 'plain',
     title: 'plain',
     dueDate: 'plain',
-    actionNote: 'plain',
-    obstacle: 'plain',
-    willingness: 'plain',
+    actionNote: 'long',
+    obstacle: 'long',
+    willingness: 'long',
     status: 'plain',
     completedAt: 'plain',
     updatedAt: 'plain',
@@ -79,7 +80,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     id: 'plain',
     habitId: 'plain',
     date: 'plain',
-    text: 'plain',
+    text: 'long',
     updatedAt: 'plain',
     fieldStamps: 'json',
   },
@@ -87,11 +88,11 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     id: 'plain',
     date: 'plain',
     title: 'plain',
-    text: 'plain',
+    text: 'long',
     vividness: 'plain',
     lucid: 'boolean',
     recurring: 'boolean',
-    reflection: 'plain',
+    reflection: 'long',
     createdAt: 'plain',
     updatedAt: 'plain',
     fieldStamps: 'json',
@@ -116,7 +117,7 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
     level: 'plain',
     emotions: 'json',
     triggers: 'json',
-    note: 'plain',
+    note: 'long',
     updatedAt: 'plain',
     fieldStamps: 'json',
   },
@@ -125,6 +126,12 @@ const COLUMNS: { [Table in TableName]: Record<keyof RowOf[Table], Kind> } = {
 const columnsOf = (table: TableName): string[] => Object.keys(COLUMNS[table]);
 export const quotedColumns = (table: TableName): string[] =>
   columnsOf(table).map((column) => `"${column}"`);
+
+/** SQL for the size of each column that can be large. */
+export const cellSizes = (table: TableName): string[] =>
+  Object.entries<Kind>(COLUMNS[table])
+    .filter(([, kind]) => kind === 'long' || kind === 'json')
+    .map(([column]) => `ifnull(octet_length("${column}"), 0)`);
 
 /** SQL for one row as a JSON list of its columns. */
 export function rowAsJson(table: TableName): string {
@@ -137,8 +144,10 @@ export function rowAsJson(table: TableName): string {
 /** SQL that inserts the rows which `encodeRows` gives. */
 export function insertFromJson(schema: string, table: TableName): string {
   const columns = quotedColumns(table);
-  return `INSERT INTO ${schema}."${table}" (${columns.join(', ')})
-    SELECT ${columns.map((_, place) => `value ->> ${place}`).join(', ')} FROM json_each(?) WHERE true`;
+  const cells = columns.map((_, place) => `cells ->> '$[${place}]'`);
+  // The offset keeps SQLite from folding the subquery in, and so from parsing each row once for each cell.
+  return `INSERT INTO ${schema}."${table}" (${columns.join(', ')}) SELECT ${cells.join(', ')}
+    FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`;
 }
 
 export function encodeRows(table: TableName, rows: readonly object[]): string {

@@ -13,14 +13,18 @@ const dayTotal = (habitId: string, date: string): string =>
 const REBUILD = `
   DELETE FROM dayCounts;
   WITH RECURSIVE
-    years (habitId, year) AS (SELECT DISTINCT habitId, substr(date, 1, 4) FROM habitLogs),
-    days (place) AS (SELECT 0 UNION ALL SELECT place + 1 FROM days WHERE place < 365)
+    years (habitId, year) AS MATERIALIZED (SELECT DISTINCT habitId, substr(date, 1, 4) FROM habitLogs),
+    days (place) AS (SELECT 0 UNION ALL SELECT place + 1 FROM days WHERE place < 365),
+    calendars (year, dates) AS MATERIALIZED (
+      SELECT year, (
+        SELECT json_group_array(date(julianday(year || '-01-01') + place))
+        FROM days WHERE place < CAST(strftime('%j', year || '-12-31') AS INTEGER)
+      )
+      FROM years GROUP BY year
+    )
   INSERT INTO dayCounts (habitId, year, counts)
-  SELECT habitId, year, (
-    SELECT json_group_array(${dayTotal('years.habitId', "date(julianday(year || '-01-01') + place)")})
-    FROM days WHERE place < CAST(strftime('%j', year || '-12-31') AS INTEGER)
-  )
-  FROM years`;
+  SELECT habitId, year, (SELECT json_group_array(${dayTotal('years.habitId', 'value')}) FROM json_each(dates))
+  FROM years JOIN calendars USING (year)`;
 
 const withDayRecounted = (counts: string): string =>
   `json_set(${counts}, ?1 ->> 'path', ${dayTotal("(?1 ->> 'habitId')", "(?1 ->> 'date')")})`;

@@ -1,5 +1,5 @@
 import type { Condition, Reader, TableName } from '../types';
-import { decodeRows, quotedColumns, rowAsJson } from './columns';
+import { cellSizes, decodeRows, rowAsJson } from './columns';
 import { queryResult, type Connection } from './connection';
 
 const BYTES_PER_PAGE = 1024 * 1024;
@@ -38,13 +38,20 @@ export function rowsWhere(
   };
 }
 
-/** How many rows of these sizes fill a page: at least one, however long. */
-function rowsThatFit(sizes: number[]): number {
-  let bytes = 0;
-  return sizes.findIndex((size) => (bytes += size) >= BYTES_PER_PAGE) + 1 || sizes.length;
-}
-
 export function sqliteReader(connection: Connection, view: View): Reader {
+  const rowsAfter = (table: TableName): string =>
+    `${rowsWhere(view, table).from} AND rowid > ? ORDER BY rowid LIMIT ?`;
+
+  /** At least one, however long. */
+  async function rowsThatFit(table: TableName, afterPlace: number, limit: number): Promise<number> {
+    const size = cellSizes(table).join(' + ');
+    if (!size) return limit;
+    const sql = `SELECT json_group_array(size) AS result FROM (SELECT ${size} AS size ${rowsAfter(table)})`;
+    const sizes: number[] = JSON.parse(await queryResult(connection, sql, [afterPlace, limit]));
+    let bytes = 0;
+    return sizes.findIndex((next) => (bytes += next) >= BYTES_PER_PAGE) + 1 || sizes.length;
+  }
+
   return {
     async select(table, { where, newestBy, offset = 0, limit = -1 }) {
       const { from, parameters } = rowsWhere(view, table, where);
@@ -62,22 +69,16 @@ export function sqliteReader(connection: Connection, view: View): Reader {
     },
 
     async page(table, afterPlace, limit) {
-      const rows = `${rowsWhere(view, table).from} AND rowid > ? ORDER BY rowid LIMIT ?`;
-      const size = quotedColumns(table).map((column) => `ifnull(octet_length(${column}), 0)`);
-      const sizes = await queryResult<string>(
-        connection,
-        `SELECT json_group_array(size) AS result FROM (SELECT ${size.join(' + ')} AS size ${rows})`,
-        [afterPlace, limit],
-      );
-      const fitting = rowsThatFit(JSON.parse(sizes));
+      const fitting = await rowsThatFit(table, afterPlace, limit);
       if (fitting === 0) return undefined;
       // The last place, not the highest: in a damaged table one place can lie far ahead.
-      const page = await connection.getFirstAsync<{ json: string; lastPlace: number }>(
+      const page = await connection.getFirstAsync<{ json: string; lastPlace: number | null }>(
         `SELECT json_group_array(${rowAsJson(table)}) AS json, json_group_array(place) ->> '$[#-1]' AS lastPlace
-         FROM (SELECT rowid AS place, * ${rows})`,
+         FROM (SELECT rowid AS place, * ${rowsAfter(table)})`,
         [afterPlace, fitting],
       );
-      return page ? { rows: decodeRows(table, page.json), lastPlace: page.lastPlace } : undefined;
+      if (!page || page.lastPlace === null) return undefined;
+      return { rows: decodeRows(table, page.json), lastPlace: page.lastPlace };
     },
   };
 }

@@ -20,7 +20,6 @@ const blankCopyOf = (table: TableName): string => `
   CREATE INDEX staged."${table}ById" ON "${table}" (id);`;
 
 const LOOKUPS = `
-  CREATE INDEX staged.logsByDay ON habitLogs (habitId, date);
   CREATE INDEX staged.answersByHabit ON settledDays (habitId);
   CREATE INDEX staged.elementsByDream ON dreamElements (dreamId);
   CREATE INDEX staged.emotionsByDream ON dreamEmotions (dreamId);`;
@@ -68,6 +67,11 @@ export function sqliteStage(connection: Connection): Stage {
       await connection.runAsync(insertFromJson('staged', list), [encodeRows(list, rows)]);
     },
 
+    indexLogsByDay: () =>
+      connection.execAsync(
+        'CREATE INDEX IF NOT EXISTS staged.logsByDay ON habitLogs (habitId, date)',
+      ),
+
     async firstRepeatedId(list) {
       const repeat = await connection.getFirstAsync<{ place: number; id: string }>(
         `SELECT max(rowid) AS place, id FROM staged."${list}" GROUP BY id HAVING count(*) > 1 LIMIT 1`,
@@ -79,14 +83,17 @@ export function sqliteStage(connection: Connection): Stage {
     async copyNew(list, afterPlace, limit) {
       const columns = quotedColumns(list).join(', ');
       await connection.runAsync(
-        `INSERT INTO main."${list}" (${columns}) SELECT ${columns} ${rowsWhere(ONLY_IN_FILE, list).from}
-         AND rowid > ? AND rowid <= ? ORDER BY rowid`,
+        `INSERT INTO main."${list}" (${columns}) SELECT ${columns} FROM staged."${list}"
+         WHERE rowid > ? AND rowid <= ? ORDER BY rowid ON CONFLICT (id) DO NOTHING`,
         [afterPlace, afterPlace + limit],
       );
     },
 
     async deleteOnlyOnDevice(list) {
-      await connection.runAsync(`DELETE ${rowsWhere(ONLY_ON_DEVICE, list).from}`, []);
+      // The subquery walks the two indexes side by side, which is faster than testing row by row.
+      await connection.execAsync(
+        `DELETE FROM main."${list}" WHERE rowid IN (SELECT rowid ${rowsWhere(ONLY_ON_DEVICE, list).from})`,
+      );
     },
   };
 }
