@@ -1,6 +1,6 @@
 import { MOST_TRIGGERS, remindedHabits } from '@/domain/reminders/wanted';
 
-import { findHabit, historyIn } from './selectors';
+import { findHabit, isRestingNow } from './selectors';
 import type { JournalState } from './store';
 
 type Silence = 'archived' | 'needsDevice' | 'switchedOff' | 'blocked' | 'tooMany' | 'resting';
@@ -23,5 +23,5 @@ export function silenceOf(state: JournalState, habitId: string | undefined): Sil
   if (areRemindersBlocked(state)) return 'blocked';
   const ahead = state.habits.slice(0, habit && state.habits.indexOf(habit));
   if (remindedHabits(ahead, state.settings).length >= MOST_TRIGGERS) return 'tooMany';
-  return habit && historyIn(state, habit).isResting(state.today) ? 'resting' : undefined;
+  return habit && isRestingNow(state, habit.id) ? 'resting' : undefined;
 }

@@ -126,7 +126,7 @@ for (const zone of ['America/Los_Angeles', 'Pacific/Auckland']) {
           },
           path: `/habits/${habit.id}`,
         });
-        const cell = await page.getByTestId('heatmap-shade-3').boundingBox();
+        const cell = await page.getByTestId('cells-full').first().boundingBox();
         const label = await page.getByText('Mon', { exact: true }).first().boundingBox();
         expect(Math.abs(cell.y + cell.height / 2 - (label.y + label.height / 2))).toBeLessThan(3);
         await page.mouse.click(cell.x + cell.width / 2, cell.y + cell.height / 2);

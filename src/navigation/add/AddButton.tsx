@@ -8,7 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { present, useOverlays } from '@/components/overlays/overlays';
 import { t } from '@/i18n';
 import { SHADOW } from '@/theme/colors';
-import { radius } from '@/theme/metrics';
+import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { motion } from '@/theme/motion';
 
 import type { TabName } from '../routes';
@@ -19,11 +19,16 @@ import { useIsTabEmpty } from './useIsTabEmpty';
 export const ADD_BUTTON_SIZE = 56;
 
 function openMenu(): void {
-  present((close) => <AddMenu buttonSize={ADD_BUTTON_SIZE} onClose={close} />);
+  present((close) => <AddMenu onClose={close} />);
+}
+
+interface Props {
+  tab: TabName;
+  isInHeader?: boolean;
 }
 
 /** Adds the tab's record, or on Today opens a menu of them all. */
-export function AddButton({ tab }: { tab: TabName }): ReactElement | null {
+export function AddButton({ tab, isInHeader }: Props): ReactElement | null {
   const isEmpty = useIsTabEmpty(tab);
   // Not state of its own: a rotation can replace this button while the menu stays open.
   const isMenuOpen = useOverlays(({ stack }) =>
@@ -37,12 +42,12 @@ export function AddButton({ tab }: { tab: TabName }): ReactElement | null {
     <Touchable
       label={t(`add.${tab}`)}
       aria-expanded={tab === 'today' ? isMenuOpen : undefined}
-      style={styles.button}
+      style={isInHeader ? styles.flat : styles.raised}
       onPress={() => (tab === 'today' ? openMenu() : addRecord(tab))}
     >
       <Gradient style={styles.face}>
         <Animated.View style={turn}>
-          <Icon name="add" size={30} tone="onGradient" />
+          <Icon name="add" size={isInHeader ? 26 : 30} tone="onGradient" />
         </Animated.View>
       </Gradient>
     </Touchable>
@@ -50,7 +55,8 @@ export function AddButton({ tab }: { tab: TabName }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  flat: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.round },
+  raised: {
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     borderRadius: radius.round,

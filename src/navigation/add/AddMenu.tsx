@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
@@ -14,29 +14,27 @@ import { radius, space } from '@/theme/metrics';
 
 import { addActions } from './addActions';
 
-interface Props {
-  buttonSize: number;
-  onClose(): void;
-}
+const BELOW_HEADER = 60;
 
 /** Placed from the layout and not from a measurement, so it follows the "+" through a rotation. */
-export function AddMenu({ buttonSize, onClose }: Props): ReactElement {
+export function AddMenu({ onClose }: { onClose(): void }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { hasRail, tabBarHeight } = useWindowLayout();
+  const { height } = useWindowDimensions();
+  const { hasRail } = useWindowLayout();
   const menu = useOverlayFocus();
   const place = hasRail
     ? { top: insets.top + space.md, left: insets.left + RAIL_WIDTH }
-    : {
-        bottom: insets.bottom + tabBarHeight + buttonSize + space.lg,
-        right: insets.right + space.md,
-      };
+    : { top: insets.top + BELOW_HEADER, right: insets.right + space.md };
+  const maxHeight = height - place.top - insets.bottom - space.sm;
   return (
     <>
       <Backdrop isDimmed={false} onClose={onClose} />
-      <Appear rise={space.sm} style={[styles.menu, place]} onAccessibilityEscape={onClose}>
-        <View ref={menu} tabIndex={-1}>
-          <MenuList title={t('add.today')} actions={addActions()} onClose={onClose} />
-        </View>
+      <Appear rise={-space.sm} style={[styles.menu, place]} onAccessibilityEscape={onClose}>
+        <ScrollView style={[styles.scroller, { maxHeight }]} alwaysBounceVertical={false}>
+          <View ref={menu} tabIndex={-1}>
+            <MenuList title={t('add.today')} actions={addActions()} onClose={onClose} />
+          </View>
+        </ScrollView>
       </Appear>
     </>
   );
@@ -44,4 +42,5 @@ export function AddMenu({ buttonSize, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   menu: { position: 'absolute', width: 240, borderRadius: radius.card, boxShadow: SHADOW },
+  scroller: { borderRadius: radius.card },
 });

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '@/components/layout/useWindowLayout';
 import { space } from '@/theme/metrics';
 
-import type { TabName } from '../routes';
+import type { ListTab } from '../routes';
 import { AddButton } from './AddButton';
 
 /** The "+" above the bottom bar. A rail has its own. */
-export function FloatingAdd({ tab }: { tab: TabName }): ReactElement | null {
+export function FloatingAdd({ tab }: { tab: ListTab }): ReactElement | null {
   if (useWindowLayout().hasRail) return null;
   return (
     <View style={styles.corner}>

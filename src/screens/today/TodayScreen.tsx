@@ -1,46 +1,67 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useJournal } from '@/application/store';
 import { IconButton } from '@/components/common/IconButton';
 import { Column } from '@/components/common/Stack';
 import { Page } from '@/components/layout/Page';
-import { useTextRoom } from '@/components/layout/pane';
+import { useContentWidth, useTextRoom } from '@/components/layout/pane';
 import { t } from '@/i18n';
+import { fullDay } from '@/i18n/dates';
 import { showSettings } from '@/navigation/actions';
-import { FloatingAdd } from '@/navigation/add/FloatingAdd';
+import { HeaderAdd } from '@/navigation/add/HeaderAdd';
 import { TAB_ICONS } from '@/navigation/tabIcons';
+import { ExportCard } from '@/screens/settings/components/ExportCard';
+import { space } from '@/theme/metrics';
 
+import { DayColumn } from './components/DayColumn';
 import { DueTasks } from './components/DueTasks';
-import { Greeting } from './components/Greeting';
-import { HabitChips } from './components/HabitChips';
-import { JournalPrompts } from './components/JournalPrompts';
+import { JournalCards } from './components/JournalCards';
+import { RecentWeeks } from './components/RecentWeeks';
+import { usePastDay } from './usePastDay';
 
 const TWO_COLUMNS_FROM = 680;
-const TWO_CHIPS_FROM = 880;
+const SIDE_SHARE = 0.34;
+const LEAST_SIDE_ROOM = 280;
 
 export function TodayScreen(): ReactElement {
-  const room = useTextRoom();
+  const [width, room] = [useContentWidth(), useTextRoom()];
   const hasTwoColumns = room >= TWO_COLUMNS_FROM;
-  const hasTwoChips = room >= TWO_CHIPS_FROM;
-  const settings = (
-    <IconButton icon="settings-outline" label={t('settings.title')} onPress={showSettings} />
+  const sideWidth = Math.round(width * Math.max(SIDE_SHARE, LEAST_SIDE_ROOM / room));
+  // The chips are drawn first, and what lies beside or below them a moment later.
+  const hasDrawnChips = useDeferredValue(true, false);
+  const today = useJournal((state) => state.today);
+  const [pastDay, showDay] = usePastDay();
+  // The header never scrolls away, so an earlier day cannot pass for today.
+  const named =
+    pastDay === undefined
+      ? { title: t('tabs.today'), icon: TAB_ICONS.today }
+      : ({ title: fullDay(pastDay, today, 'short'), icon: 'calendar' } as const);
+  const actions = (
+    <>
+      <HeaderAdd />
+      <IconButton icon="settings-outline" label={t('settings.title')} onPress={showSettings} />
+    </>
   );
   return (
-    <>
-      <Page header={{ title: t('tabs.today'), icon: TAB_ICONS.today, actions: settings }}>
-        <Column gap={hasTwoColumns ? 'lg' : 'md'} style={hasTwoColumns && styles.columns}>
-          <Column gap="md" style={hasTwoColumns && { flex: hasTwoChips ? 1.7 : 1.2 }}>
-            <Greeting isRoomy={hasTwoChips} />
-            <HabitChips columns={hasTwoChips ? 2 : 1} />
-          </Column>
-          <Column gap="md" grow={hasTwoColumns}>
-            <JournalPrompts hasHeading={!hasTwoColumns} />
+    <Page header={{ ...named, actions }}>
+      <Column gap="md" style={hasTwoColumns && styles.columns}>
+        <DayColumn
+          width={hasTwoColumns ? width - sideWidth - space.md : width}
+          hasJournalButtons={!hasTwoColumns}
+          pastDay={pastDay}
+          onShowDay={showDay}
+        />
+        {hasDrawnChips && (
+          <Column gap="snug" grow={hasTwoColumns}>
+            {hasTwoColumns && <JournalCards />}
+            <ExportCard />
+            {hasTwoColumns && <RecentWeeks width={sideWidth} />}
             <DueTasks />
           </Column>
-        </Column>
-      </Page>
-      <FloatingAdd tab="today" />
-    </>
+        )}
+      </Column>
+    </Page>
   );
 }
 

@@ -1,61 +1,102 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { activeHabits, habitsMetNow } from '@/application/selectors';
+import { activeHistories } from '@/application/activeHistories';
 import { useJournal } from '@/application/store';
 import { Gradient } from '@/components/common/Gradient';
-import { ProgressRing } from '@/components/common/ProgressRing';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { lastDays, type Day } from '@/domain/calendar';
 import { timeOfDay } from '@/domain/timeOfDay';
+import { isFinished, tallyDays } from '@/domain/today/tally';
 import { t } from '@/i18n';
 import { fullDay } from '@/i18n/dates';
-import { GRADIENT_TRACK } from '@/theme/colors';
-import { radius, space } from '@/theme/metrics';
-import { useTextScale } from '@/theme/textScale';
-import { usePalette } from '@/theme/theme';
+import { radius, space, TOUCH_TARGET } from '@/theme/metrics';
 
-function DayRing({ size }: { size: number }): ReactElement | null {
-  const { onGradient } = usePalette();
-  const met = useJournal(habitsMetNow);
-  const total = useJournal((state) => activeHabits(state).length);
-  if (total === 0) return null;
-  return (
-    <View accessible role="img" aria-label={t('today.habitsMet', { met, total })}>
-      <ProgressRing share={met / total} size={size} color={onGradient} trackColor={GRADIENT_TRACK}>
-        <Text variant="label" tone="onGradient">
-          {t('common.fraction', { part: met, whole: total })}
-        </Text>
-      </ProgressRing>
-    </View>
-  );
+import { STRIP_DAYS } from '../usePastDay';
+import { tallyText } from '../wording';
+import { DayFlourish } from './DayFlourish';
+import { StripDay } from './StripDay';
+
+const LEAST_STRIP_WIDTH = STRIP_DAYS * TOUCH_TARGET;
+const ROOMY_STRIP_WIDTH = STRIP_DAYS * 52;
+
+interface Props {
+  width: number;
+  isRoomy: boolean;
+  pastDay: Day | undefined;
+  onShowDay(day: Day): void;
 }
 
-export function Greeting({ isRoomy }: { isRoomy: boolean }): ReactElement {
+export function Greeting({ width, isRoomy, pastDay, onShowDay }: Props): ReactElement {
   const today = useJournal((state) => state.today);
   const time = useJournal((state) => timeOfDay(state.hour));
-  const scale = useTextScale();
+  const histories = useJournal(activeHistories);
+  const day = pastDay ?? today;
+  const tallies = histories.length > 0 ? tallyDays(histories, lastDays(STRIP_DAYS, today)) : [];
+  const shown = tallies.find((tally) => tally.day === day);
+  // On the narrowest phones the card takes some of the page's margin, so that each day stays a full target.
+  const spare = (width - LEAST_STRIP_WIDTH) / 2;
+  const stripInset = { paddingHorizontal: Math.max(0, Math.min(spare, space.snug)) };
+
   return (
-    <Gradient style={[styles.card, isRoomy && styles.roomy]}>
-      <View style={[styles.words, { flexBasis: 150 * scale }]}>
-        <Text variant={isRoomy ? 'display' : 'greeting'} tone="onGradient" maxScale={1.5}>
-          {t(`today.greeting.${time}`)}
-        </Text>
-        <Text tone="onGradient">{fullDay(today, today)}</Text>
-      </View>
-      <DayRing size={(isRoomy ? 72 : 64) * scale} />
+    <Gradient
+      style={[styles.card, isRoomy && styles.roomy, spare < 0 && { marginHorizontal: spare }]}
+    >
+      <Column gap="xs" grow={isRoomy} style={!isRoomy && styles.wordsInLine}>
+        <Column grow={!isRoomy}>
+          <Text variant="title" tone="onGradient" maxScale={1.3}>
+            {day === today
+              ? t(`today.greeting.${time}`)
+              : t('today.daysAgo', { count: today - day })}
+          </Text>
+          <Text variant={isRoomy ? 'body' : 'caption'} tone="onGradient">
+            {fullDay(day, today)}
+          </Text>
+        </Column>
+        {shown && (
+          <Row gap="xs" style={!isRoomy && styles.progressInLine}>
+            <Text
+              testID="day-progress"
+              style={styles.steady}
+              variant="label"
+              tone="onGradient"
+              maxScale={1.3}
+            >
+              {tallyText(shown)}
+            </Text>
+            <DayFlourish key={day} isFinished={isFinished(shown)} />
+          </Row>
+        )}
+      </Column>
+      {shown && (
+        <Row gap="none" style={isRoomy ? styles.roomyStrip : stripInset}>
+          {tallies.map((tally) => (
+            <StripDay
+              key={tally.day}
+              {...tally}
+              today={today}
+              isShown={tally === shown}
+              onShow={onShowDay}
+            />
+          ))}
+        </Row>
+      )}
     </Gradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { gap: space.sm, paddingVertical: space.snug, borderRadius: radius.greeting },
+  roomy: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.snug,
-    padding: 20,
-    borderRadius: radius.greeting,
+    paddingVertical: space.md,
+    paddingHorizontal: space.md,
   },
-  roomy: { padding: space.lg },
-  words: { flexGrow: 1, flexShrink: 1 },
+  wordsInLine: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: space.md },
+  progressInLine: { flexDirection: 'row-reverse', paddingTop: space.xs },
+  // Digits of one width, so that a tap cannot wrap the greeting and move the chips.
+  steady: { fontVariant: ['tabular-nums'] },
+  roomyStrip: { width: ROOMY_STRIP_WIDTH },
 });
