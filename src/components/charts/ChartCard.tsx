@@ -10,9 +10,9 @@ import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { useContentWidth, useTextRoom } from '../layout/pane';
 
-/** The width inside a card, of which `abreast` fill the pane. It is known before layout, so a chart draws once. */
-export function useChartWidth(abreast = 1): number {
-  return (useContentWidth() + space.snug) / abreast - space.snug - 2 * (space.md + 1);
+/** The width inside a card that fills the pane. It is known before layout, so a chart draws once. */
+export function useChartWidth(): number {
+  return useContentWidth() - 2 * (space.md + 1);
 }
 
 const CONTROL_BESIDE_FROM_ROOM = 460;
@@ -23,13 +23,18 @@ interface Props {
   /** Sits between the title and the pager, or under them in a narrow card. */
   control?: ReactNode;
   paging?: Paging;
+  /** A button in the place of a pager. */
+  action?: ReactNode;
+  /** As tall as the other card of its pair. */
+  isPaired?: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
-export function ChartCard({ title, caption, control, paging, children }: Props): ReactElement {
+export function ChartCard({ title, caption, control, paging, action, isPaired, testID, children }: Props): ReactElement {
   const isControlBeside = useTextRoom() >= CONTROL_BESIDE_FROM_ROOM && Boolean(control);
   return (
-    <Card gap="sm" style={isControlBeside ? styles.cardWithControl : styles.card}>
+    <Card gap="sm" testID={testID} style={[isControlBeside ? styles.cardWithControl : styles.card, isPaired && styles.paired]}>
       <Row gap="xs" style={[styles.header, !isControlBeside && styles.close]}>
         <Row grow wrap gap="none" style={styles.titles}>
           <SectionLabel>{title}</SectionLabel>
@@ -40,10 +45,8 @@ export function ChartCard({ title, caption, control, paging, children }: Props):
           )}
         </Row>
         {isControlBeside && <View style={styles.control}>{control}</View>}
-        {paging && (
-          <Row style={styles.pager}>
-            <Pager bare subject={title} {...paging} />
-          </Row>
+        {(paging || action) && (
+          <Row style={styles.buttons}>{paging ? <Pager bare subject={title} {...paging} /> : action}</Row>
         )}
       </Row>
       {!isControlBeside && control}
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET },
   close: { marginBottom: -space.xs },
   control: { width: 216 },
-  pager: { marginRight: -space.snug },
+  paired: { flexGrow: 1 },
+  buttons: { marginRight: -space.snug },
   titles: { justifyContent: 'space-between', columnGap: space.sm },
 });

@@ -11,10 +11,11 @@ import { cornerOf, DayCells } from './DayCells';
 import { DayNumbers } from './DayNumbers';
 import { CELL_GAP, GRID_LEFT, GRID_TOP, heatmapGrid } from './heatmapGrid';
 import { Plot } from './Plot';
-import { dots, inset, roundedBox, type Point } from './shapes';
+import { dots, inset, roundedBox, roundedBoxes, type Point } from './shapes';
 
 const MARK_HEIGHT = 4;
 const NOTE_DOT = 7;
+const HATCH_AROUND_NUMBER = 4;
 const COLUMNS_PER_MONTH_LABEL = 2;
 
 interface Props {
@@ -55,6 +56,9 @@ export function Heatmap({
     const { x, y, width } = grid.cell(day - first);
     return { x: x + width - 3, y: y + 2 };
   });
+  const restingNumbers = shades.flatMap((shade, place) =>
+    shade === 'rest' ? [inset(grid.cell(place), HATCH_AROUND_NUMBER)] : [],
+  );
   const todayCell = grid.cell(today - first);
 
   // A month is named over the first week that starts in it.
@@ -94,6 +98,7 @@ export function Heatmap({
   return (
     <Plot {...plot} height={grid.bottom + MARK_HEIGHT + 2} labels={labels} onPress={press}>
       <DayCells shades={shades} cellAt={grid.cell} color={color} />
+      <Path d={roundedBoxes(restingNumbers, 4)} fill={colors.card} fillOpacity={0.8} />
       <Path d={metMarks.join('')} fill={color} />
       {last === today && (
         <Path

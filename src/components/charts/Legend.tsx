@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Shade } from '@/domain/habits/shades';
-import { space } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
 
 import { Swatch } from './Swatch';
 import { Row } from '../common/Stack';
@@ -52,4 +52,16 @@ export function ShadeKey({ label, shades, color }: ShadeKeyProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: space.snug, rowGap: space.xs } });
+/** The line under a week or month that was met. */
+export function MetKey({ label, color }: Omit<ShadeKeyProps, 'shades'>): ReactElement {
+  return (
+    <LegendKey label={label}>
+      <View style={[styles.underline, { backgroundColor: color }]} />
+    </LegendKey>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: space.snug, rowGap: space.xs },
+  underline: { width: SWATCH, height: 4, borderRadius: radius.round },
+});

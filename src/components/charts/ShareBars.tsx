@@ -26,7 +26,7 @@ interface Props extends BarPlotProps {
 
 const FIGURES_FROM_PITCH = 36;
 const MARK_THICKNESS = 2;
-const MARK_OVERHANG = 2;
+const MARK_OVERHANG = 2.5;
 
 /** Each bar fills its track as far as its share, so that nearly all looks like nearly all. */
 export function ShareBars({ bars, color, ...plot }: Props): ReactElement {
@@ -67,8 +67,6 @@ export function ShareBars({ bars, color, ...plot }: Props): ReactElement {
       <Path d={roundedBoxes(tracks, BAR_CORNER)} fill={colors.track} />
       <Path d={fills.join('')} fill={color} />
       <Hatch boxes={rests} />
-      {/* An edge in the card's colour lets a dark mark show on a dark bar. */}
-      <Path d={roundedBoxes(marks, 1)} stroke={colors.card} strokeWidth={MARK_THICKNESS} />
       <Path d={roundedBoxes(marks, 1)} fill={colors.text} />
     </BarPlot>
   );

@@ -33,6 +33,7 @@ export const review = {
     times_one: 'Once',
     times_other: '{{count, number}} times',
     targetMet: 'target met',
+    periodMet: 'Week or month met',
     opensHabit: 'Opens the habit',
     logged_zero: 'not logged',
     logged_one: 'logged once',
@@ -125,7 +126,7 @@ export const review = {
     },
   },
   moodLink: {
-    title: 'Mood',
+    title: 'Average mood',
     reviewTitle: 'Habits and mood',
     with: 'With this habit',
     without: 'Without it',
@@ -135,11 +136,12 @@ export const review = {
     tooFew:
       'To compare, log your mood on {{least}} days with this habit and {{least}} without. Up to yesterday you have {{daysWith}} with and {{daysWithout}} without.',
     averages: '{{with}} with {{name}}, {{without}} without',
-    overDays: 'over {{with}} and {{without}} days',
+    overDays: 'over {{with}} and {{without}} of the last 365 days',
     more: '{{count}} more',
+    fewer: 'Fewer',
     noneClear: 'No habit shows a clear difference in mood.',
     noneCompared: 'To compare, log your mood on {{least}} days with a habit and {{least}} without.',
-    windowSentence: 'Average mood over the last 365 days.',
-    windowAndNoCause: 'They go together over the last 365 days; that shows no cause.',
+    window: 'Last 365 days',
+    noCause: 'They go together; that shows no cause.',
   },
 } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Legend, LegendKey, ShadeKey } from '@/components/charts/Legend';
+import { Legend, LegendKey, MetKey, ShadeKey } from '@/components/charts/Legend';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { radius } from '@/theme/metrics';
@@ -30,11 +30,7 @@ export function CalendarLegend({ habit, color, hasRests, hasNotes }: Props): Rea
         shades={['full']}
         color={color}
       />
-      {!isDaily && (
-        <LegendKey label={t(`charts.legend.${period}`)}>
-          <View style={[styles.underline, { backgroundColor: color }]} />
-        </LegendKey>
-      )}
+      {!isDaily && <MetKey label={t(`charts.legend.${period}`)} color={color} />}
       {hasRests && <ShadeKey label={t('charts.legend.rest')} shades={['rest']} color={color} />}
       {hasNotes && (
         <LegendKey label={t('charts.legend.note')}>
@@ -46,6 +42,5 @@ export function CalendarLegend({ habit, color, hasRests, hasNotes }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  underline: { width: 12, height: 4, borderRadius: radius.round },
   dot: { width: 6, height: 6, borderRadius: radius.round },
 });

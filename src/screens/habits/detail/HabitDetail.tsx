@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { restoreHabit } from '@/application/habits';
 import { findValue, useHistory } from '@/application/selectors';
 import { useJournal } from '@/application/store';
+import { CardPair } from '@/components/charts/CardPair';
 import { Page } from '@/components/layout/Page';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
@@ -57,11 +58,15 @@ export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
       <StreakTiles history={history} />
       <CalendarCard habit={habit} history={history} color={color} />
       <CompletionsCard key={period} history={history} color={color} />
-      <MilestoneCard history={history} color={color} />
+      <CardPair>
+        <MilestoneCard history={history} color={color} />
+        <WeekdayCard history={history} color={color} />
+      </CardPair>
       <RateCard history={history} color={color} />
-      <WeekdayCard history={history} color={color} />
-      <MoodLinkCard history={history} color={color} />
-      <RunsCard history={history} color={color} />
+      <CardPair>
+        <MoodLinkCard history={history} color={color} />
+        <RunsCard history={history} color={color} />
+      </CardPair>
       <RestsCard habit={habit} />
       <NotesCard habit={habit} />
     </Page>

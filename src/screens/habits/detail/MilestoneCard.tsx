@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MeterRow } from '@/components/charts/MeterRow';
-import { Card } from '@/components/common/Card';
-import { Row } from '@/components/common/Stack';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { totalCompletions } from '@/domain/habits/figures';
@@ -22,7 +22,7 @@ export function MilestoneCard({ history, color }: CardProps): ReactElement {
   const goal = milestone ?? bestStreak(history);
   const left = lengthText(period, goal - streak);
   return (
-    <Card title={t(milestone ? 'detail.milestone' : 'detail.yourBest')}>
+    <ChartCard title={t(milestone ? 'detail.milestone' : 'detail.yourBest')} isPaired><Column gap="snug">
       <MeterRow
         label={
           goal === streak
@@ -40,6 +40,6 @@ export function MilestoneCard({ history, color }: CardProps): ReactElement {
         />
         <Text variant="title">{t('detail.totalFigure', { total: totalCompletions(history) })}</Text>
       </Row>
-    </Card>
+    </Column></ChartCard>
   );
 }

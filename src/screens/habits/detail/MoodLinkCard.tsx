@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useDailyMoods } from '@/application/queries/dailyMoods';
 import { MeterRow } from '@/components/charts/MeterRow';
-import { Card } from '@/components/common/Card';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { withDecimals } from '@/domain/collections';
 import { LEAST_DAYS_PER_SIDE, moodLinkOf, type MoodLink } from '@/domain/review/moodLink';
@@ -20,7 +21,7 @@ function Findings({ link, color }: { link: MoodLink; color: string }): ReactElem
       <Text tone="secondary">{t('moodLink.tooFew', { ...link, least: LEAST_DAYS_PER_SIDE })}</Text>
     );
   return (
-    <>
+    <Column gap="snug">
       {(['with', 'without'] as const).map((side) => (
         <MeterRow
           key={side}
@@ -31,24 +32,22 @@ function Findings({ link, color }: { link: MoodLink; color: string }): ReactElem
         />
       ))}
       {link.kind === 'clear' ? (
-        <Text testID="mood-link-clear">
-          {t(link.with.average > link.without.average ? 'moodLink.higher' : 'moodLink.lower')}
-        </Text>
+        <Column testID="mood-link-clear" accessible>
+          <Text>{t(link.with.average > link.without.average ? 'moodLink.higher' : 'moodLink.lower')}</Text>
+          <Text variant="caption" tone="secondary">{t('moodLink.noCause')}</Text>
+        </Column>
       ) : (
         <Text>{t('moodLink.unclear')}</Text>
       )}
-      <Text variant="caption" tone="secondary">
-        {t(link.kind === 'clear' ? 'moodLink.windowAndNoCause' : 'moodLink.windowSentence')}
-      </Text>
-    </>
+    </Column>
   );
 }
 
 export function MoodLinkCard({ history, color }: CardProps): ReactElement {
   const moods = useDailyMoods(history.today);
   return (
-    <Card title={t('moodLink.title')} testID={moods && 'mood-link'}>
+    <ChartCard title={t('moodLink.title')} caption={t('moodLink.window')} isPaired testID={moods && 'mood-link'}>
       {moods && <Findings link={moodLinkOf(history, moods)} color={color} />}
-    </Card>
+    </ChartCard>
   );
 }

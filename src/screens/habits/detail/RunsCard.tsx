@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MeterRow } from '@/components/charts/MeterRow';
-import { Card } from '@/components/common/Card';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { longestRuns } from '@/domain/habits/streaks';
 import { t } from '@/i18n';
@@ -15,7 +16,7 @@ const RUNS_SHOWN = 5;
 export function RunsCard({ history, color }: CardProps): ReactElement {
   const runs = longestRuns(history, RUNS_SHOWN);
   return (
-    <Card title={t('detail.runs')}>
+    <ChartCard title={t('detail.runs')} isPaired><Column gap="snug">
       {runs.length === 0 && <Text tone="secondary">{t('detail.noRuns')}</Text>}
       {runs.map((run) => (
         <MeterRow
@@ -26,6 +27,6 @@ export function RunsCard({ history, color }: CardProps): ReactElement {
           color={color}
         />
       ))}
-    </Card>
+    </Column></ChartCard>
   );
 }

@@ -22,7 +22,7 @@ export function WeekdayCard({ history, color }: CardProps): ReactElement {
     }),
   );
   return (
-    <ChartCard title={t('charts.byWeekday')} caption={caption}>
+    <ChartCard title={t('charts.byWeekday')} caption={caption} isPaired>
       {rates.some(({ rate }) => rate) ? (
         <ShareBars
           bars={rates.map(({ weekday, rate }) => ({

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ShareBars } from '@/components/charts/ShareBars';
-import { Card } from '@/components/common/Card';
+import { ChartCard, useChartWidth } from '@/components/charts/ChartCard';
 import { Text } from '@/components/common/Text';
 import { partsOfDay, type DayRange } from '@/domain/calendar';
 import type { History } from '@/domain/habits/history';
@@ -19,11 +18,10 @@ interface Props {
   histories: readonly History[];
   year: DayRange;
   before: DayRange;
-  width: number;
-  grow: boolean;
 }
 
-export function ByMonthCard({ histories, year, before, width, grow }: Props): ReactElement {
+export function ByMonthCard({ histories, year, before }: Props): ReactElement {
+  const width = useChartWidth();
   const yearBefore = partsOfDay(before.first).year;
   const marks = monthsOf(before).map((month) => targetsMet(histories, month)?.percent);
   const bars = monthsOf(year).map((month, place) => ({
@@ -41,19 +39,17 @@ export function ByMonthCard({ histories, year, before, width, grow }: Props): Re
   });
   const hasMarks = marks.some((mark) => mark !== undefined);
   return (
-    <Card title={t('overview.byMonth')} gap="sm" grow={grow} style={styles.card}>
+    <ChartCard title={t('overview.byMonth')} isPaired>
       <ShareBars
         bars={bars}
         width={width}
-        height={108}
+        height={96}
         color={usePalette().accent}
         summary={spoken(t('overview.byMonthSpoken'), ...readings)}
       />
       <Text variant="caption" tone="secondary">
         {t(hasMarks ? 'overview.marksAre' : 'overview.barsAre', { year: yearBefore })}
       </Text>
-    </Card>
+    </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { justifyContent: 'space-between' } });

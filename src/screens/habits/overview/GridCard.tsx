@@ -2,7 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Legend, ShadeKey } from '@/components/charts/Legend';
+import { Legend, MetKey, ShadeKey } from '@/components/charts/Legend';
+import type { Span } from '@/domain/review/spans';
 import { t } from '@/i18n';
 import { radius, space } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -21,17 +22,19 @@ export function GridMiddle({ children }: { children: ReactNode }): ReactElement 
   return <View style={useStyles().piece}>{children}</View>;
 }
 
-export function GridBottom({ hasLegend }: { hasLegend: boolean }): ReactElement {
+export function GridBottom({ span }: { span: Span }): ReactElement {
   const styles = useStyles();
   const color = usePalette().accent;
+  const hasLegend = span !== 'week';
   return (
     <View style={[styles.piece, styles.bottom, hasLegend && styles.aroundLegend]}>
       {hasLegend && (
         <Legend>
           <ShadeKey label={t('charts.legend.none')} shades={['none']} color={color} />
-          <ShadeKey label={t('charts.legend.part')} shades={['little', 'most']} color={color} />
+          <ShadeKey label={t('charts.legend.part')} shades={['most']} color={color} />
           <ShadeKey label={t('charts.legend.daily')} shades={['full']} color={color} />
           <ShadeKey label={t('charts.legend.rest')} shades={['rest']} color={color} />
+          {span === 'month' && <MetKey label={t('overview.periodMet')} color={color} />}
         </Legend>
       )}
     </View>

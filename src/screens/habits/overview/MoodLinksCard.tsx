@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useDailyMoods } from '@/application/queries/dailyMoods';
 import { useViewpoint } from '@/application/selectors';
-import { Card } from '@/components/common/Card';
-import { Disclosure } from '@/components/common/Disclosure';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { Button } from '@/components/common/Button';
 import { ProgressRing } from '@/components/common/ProgressRing';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -46,30 +46,28 @@ function LinkRow({ habit, link }: { habit: Habit; link: MoodComparison }): React
 
 interface Props {
   histories: readonly HabitHistory[];
-  grow?: boolean;
 }
 
 /** The habits whose days clearly differ in mood, the widest difference first. */
-export function MoodLinksCard({ histories, grow }: Props): ReactElement {
+export function MoodLinksCard({ histories }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const moods = useDailyMoods(useViewpoint().today);
   const comparisons = moodComparisons(histories, moods ?? []);
   const clear = comparisons.filter(({ kind }) => kind === 'clear');
-  const rows = clear.map((link) => (
-    <LinkRow key={link.history.habit.id} habit={link.history.habit} link={link} />
-  ));
-  const more = rows.slice(SHOWN_AT_FIRST);
+  const toggle = clear.length > SHOWN_AT_FIRST && (
+    <Button
+      kind="plain"
+      label={
+        isOpen ? t('moodLink.fewer') : t('moodLink.more', { count: clear.length - SHOWN_AT_FIRST })
+      }
+      onPress={() => setOpen(!isOpen)}
+    />
+  );
   return (
-    <Card title={t('moodLink.reviewTitle')} gap="sm" grow={grow} testID="review-mood">
-      {rows.slice(0, SHOWN_AT_FIRST)}
-      {more.length > 0 && (
-        <Disclosure
-          label={t('moodLink.more', { count: more.length })}
-          isOpen={isOpen}
-          onToggle={setOpen}
-        />
-      )}
-      {isOpen && more}
+    <ChartCard title={t('moodLink.reviewTitle')} action={toggle} isPaired testID="review-mood">
+      {clear.slice(0, isOpen ? undefined : SHOWN_AT_FIRST).map((link) => (
+        <LinkRow key={link.history.habit.id} habit={link.history.habit} link={link} />
+      ))}
       {moods && clear.length === 0 && (
         <Text>
           {comparisons.length > 0
@@ -77,10 +75,12 @@ export function MoodLinksCard({ histories, grow }: Props): ReactElement {
             : t('moodLink.noneCompared', { least: LEAST_DAYS_PER_SIDE })}
         </Text>
       )}
-      <Text variant="caption" tone="secondary" style={styles.footnote}>
-        {t(clear.length > 0 ? 'moodLink.windowAndNoCause' : 'moodLink.windowSentence')}
-      </Text>
-    </Card>
+      {moods && (
+        <Text variant="caption" tone="secondary" style={styles.footnote}>
+          {t(clear.length > 0 ? 'moodLink.noCause' : 'moodLink.window')}
+        </Text>
+      )}
+    </ChartCard>
   );
 }
 

@@ -107,7 +107,7 @@ export function Review(): ReactElement {
       }
       ListFooterComponent={
         <Column gap="snug">
-          <GridBottom hasLegend={span !== 'week'} />
+          <GridBottom span={span} />
           {span === 'month' && <MoodLinksCard histories={histories} />}
         </Column>
       }

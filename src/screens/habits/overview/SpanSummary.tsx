@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useViewpoint } from '@/application/selectors';
-import { useChartWidth } from '@/components/charts/ChartCard';
+import { CardPair } from '@/components/charts/CardPair';
 import { Column } from '@/components/common/Stack';
 import { rangeOf } from '@/domain/periods';
 import { spanScale, type Span } from '@/domain/review/spans';
@@ -13,7 +13,6 @@ import { MoodLinksCard } from './MoodLinksCard';
 import { SpanTiles } from './SpanTiles';
 import { whenText } from './spanWording';
 import type { HabitHistory } from './useActiveHistories';
-import { useIsWide } from './useGridLayout';
 
 interface Props {
   histories: readonly HabitHistory[];
@@ -32,8 +31,6 @@ export const SpanSummary = memo(function SpanSummary({
   const scale = spanScale(span, weekStart);
   const range = rangeOf(scale, index);
   const before = rangeOf(scale, index - 1);
-  const isWide = useIsWide();
-  const chartWidth = useChartWidth(isWide ? 2 : 1);
   return (
     <Column gap="snug" style={styles.summary}>
       <SpanTiles
@@ -43,16 +40,10 @@ export const SpanSummary = memo(function SpanSummary({
         when={whenText(span, before, today)}
       />
       {span === 'year' && (
-        <Column gap="snug" style={isWide && styles.abreast}>
-          <ByMonthCard
-            histories={histories}
-            year={range}
-            before={before}
-            width={chartWidth}
-            grow={isWide}
-          />
-          <MoodLinksCard histories={histories} grow={isWide} />
-        </Column>
+        <CardPair>
+          <ByMonthCard histories={histories} year={range} before={before} />
+          <MoodLinksCard histories={histories} />
+        </CardPair>
       )}
     </Column>
   );
@@ -60,5 +51,4 @@ export const SpanSummary = memo(function SpanSummary({
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: space.snug },
-  abreast: { flexDirection: 'row' },
 });

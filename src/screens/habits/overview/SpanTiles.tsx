@@ -13,7 +13,7 @@ import { percentText } from '../chartWording';
 import { lengthText } from '../wording';
 import { shareAgainst } from './spanWording';
 import type { HabitHistory } from './useActiveHistories';
-import { useIsWide } from './useGridLayout';
+import { useIsWide } from '@/components/charts/CardPair';
 
 interface Props {
   histories: readonly HabitHistory[];

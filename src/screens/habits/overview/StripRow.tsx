@@ -21,7 +21,7 @@ import { useHabitColor } from '@/theme/theme';
 
 import { daysSpoken, metText, percentText } from '../chartWording';
 import { totalText } from './spanWording';
-import { useIsWide } from './useGridLayout';
+import { useIsWide } from '@/components/charts/CardPair';
 
 /** Where a span's days go in a drawing. */
 export interface Strip {
@@ -48,7 +48,9 @@ export function StripRow({ habit, history, range, strip, isTall, children }: Pro
   const shades = shadesOver(history, range);
   const rate = targetsMet([history], range);
   const percent = rate && percentText(rate.percent);
-  const caption = rate ? metText(habit.period, rate) : totalText(habit, history, range);
+  // "1 of 1 month" would only repeat the percent.
+  const caption =
+    rate && rate.of > 1 ? metText(habit.period, rate) : totalText(habit, history, range);
   const isStacked = isWide && isTall;
   return (
     <Touchable
@@ -56,7 +58,7 @@ export function StripRow({ habit, history, range, strip, isTall, children }: Pro
       label={spoken(
         habit.name,
         isStacked ? spoken(percent, caption) : spoken(caption, percent),
-        daysSpoken(shades),
+        daysSpoken(shades.slice(0, history.today - range.first + 1)),
       )}
       accessibilityHint={t('overview.opensHabit')}
       style={[styles.row, isWide && styles.wide]}

@@ -14,7 +14,7 @@ import { space } from '@/theme/metrics';
 
 import type { RowProps } from './gridProps';
 import { weekTotalText } from './spanWording';
-import { useIsWide } from './useGridLayout';
+import { useIsWide } from '@/components/charts/CardPair';
 import { WeekCell } from './WeekCell';
 import { WeekDays } from './WeekDays';
 import { HabitIcon } from '../components/HabitIcon';

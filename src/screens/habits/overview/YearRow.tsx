@@ -33,7 +33,7 @@ export function YearHeadings(year: DayRange): ReactElement {
         <AxisLabel
           key={month}
           text={monthLabel(first, strip.width)}
-          x={strip.cellAt(first - year.first).x}
+          x={(month / 12) * strip.width}
           y={AXIS_LABEL_HEIGHT / 2}
         />
       ))}

@@ -1,10 +1,10 @@
+import { useIsWide } from '@/components/charts/CardPair';
 import { useChartWidth } from '@/components/charts/ChartCard';
-import { usePane, useTextRoom, type Pane } from '@/components/layout/pane';
+import { usePane, type Pane } from '@/components/layout/pane';
 import type { Span } from '@/domain/review/spans';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useTextScale } from '@/theme/textScale';
 
-const WIDE_FROM_ROOM = 600;
 const CARD_BORDERS = 2;
 const LEAST_NAME_WIDTH = { week: 180, month: 190, year: 136 };
 const MOST_DAYS_WIDTH = { week: 7 * 54, month: 31 * 24, year: 53 * 14 };
@@ -16,8 +16,6 @@ interface GridLayout {
   daysWidth: number;
   gutters: Pane['gutters'];
 }
-
-export const useIsWide = (): boolean => useTextRoom() >= WIDE_FROM_ROOM;
 
 export function useGridLayout(span: Span): GridLayout {
   const { width, gutters } = usePane();
