@@ -24,7 +24,6 @@ export const common = {
     lineSeparator: ' · ',
     listSeparator: ', ',
     named: '{{label}}: {{value}}',
-    cannotUndo: 'This cannot be undone.',
   },
   tabs: {
     label: 'Sections',
