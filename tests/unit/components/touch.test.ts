@@ -16,7 +16,11 @@ describe('the guard against second taps', () => {
     ['a second tap', [tap(0), tap(399, { x: 116, y: 116, control: 'b' })], [true, false]],
     ['a third tap', [tap(0), tap(280), tap(560)], [true, false, false]],
     ['a tap after a pause', [tap(0), tap(400)], [true, true]],
-    ['ticks across a grid', [tap(0), tap(60, { x: 124 }), tap(120, { x: 148 })], [true, true, true]],
+    [
+      'ticks across a grid',
+      [tap(0), tap(60, { x: 124 }), tap(120, { x: 148 })],
+      [true, true, true],
+    ],
     ['one "+" again and again', [tap(0, plus), tap(60, plus), tap(120, plus)], [true, true, true]],
     ['a "+" that has just appeared', [tap(0), tap(60, plus)], [true, false]],
     ['what a "+" leaves behind', [tap(0, plus), tap(60)], [true, false]],
