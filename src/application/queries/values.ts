@@ -47,12 +47,6 @@ export function useLatestRatings(valueIds: readonly string[], today: Day): Lates
   return useQueries({ queries }).map(({ data }) => data);
 }
 
-export function useOpenTasks(): Task[] | undefined {
-  return useStored(['tasks', 'open'], (repository) =>
-    repository.list('tasks', { where: { status: 'open' } }),
-  );
-}
-
 export interface DueTasks {
   /** Those due today, then the overdue ones, latest first. */
   tasks: Task[];

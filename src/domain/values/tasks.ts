@@ -1,17 +1,9 @@
-import type { IsoDate } from '../calendar';
 import type { IsoDateTime } from '../datetime';
 import type { Task } from '../records/types';
 import type { TaskStatus } from '../records/vocabulary';
 import { compareText } from '../text';
 
 export const isOpen = (task: Task): boolean => task.status === 'open';
-
-/** Open tasks due today, then the overdue ones, latest first. */
-export function tasksDue(tasks: readonly Task[], today: IsoDate): Task[] {
-  return tasks
-    .filter((task) => isOpen(task) && task.dueDate !== undefined && task.dueDate <= today)
-    .sort((a, b) => compareText(b.dueDate ?? '', a.dueDate ?? ''));
-}
 
 /** Soonest first, with undated tasks last. */
 export function byDueDate(tasks: readonly Task[]): Task[] {
