@@ -8,8 +8,9 @@ import { BackupError, MAX_BACKUP_BYTES } from '@/domain/backup/format';
 import { faultText } from '@/screens/settings/faultText';
 
 import { seededRandom } from '../../../bench/seededJournal.mjs';
+import backupV2 from '../../fixtures/backup-v2.json';
 import { anyJournal } from '../../support/arbitraries';
-import { exported, fileOf, inIdOrder, restore } from '../../support/backups';
+import { exported, fileOf, inIdOrder, merge, restore } from '../../support/backups';
 import { aBackup, aHabit, dailyLogs } from '../../support/records';
 import { repositoryOn, sqliteConnection } from '../../support/sqlite';
 import { startOnStandIns } from '../../support/standIns';
@@ -65,6 +66,13 @@ test.each([
   ],
 ])('version 1 keeps every value through SQLite, %s', async (_, content) => {
   expect(await roundTrip(content)).toEqual(aBackup({ ...original, version: 2 }));
+});
+
+test('version 2 keeps every value, and merging the version 1 file that it grew from changes none', async () => {
+  const expected = { ...backupV2, exportedAt: original.exportedAt };
+  expect(inIdOrder(await roundTrip(backupV2))).toEqual(inIdOrder(expected));
+  await merge(text);
+  expect(inIdOrder(await exported())).toEqual(inIdOrder(expected));
 });
 
 test('any journal survives a round trip, however the file is cut into pieces', () =>

@@ -8,6 +8,7 @@ import { StorageError } from '@/services/repository/errors';
 import { migrate, MIGRATIONS } from '@/services/repository/sqlite/migrations';
 
 import backupV1 from '../../fixtures/backup-v1.json';
+import backupV2 from '../../fixtures/backup-v2.json';
 import { aDream, aHabit, aJournal, aLog, anElement, anEmotion } from '../../support/records';
 import { repositoryOn, sqliteConnection } from '../../support/sqlite';
 
@@ -130,6 +131,18 @@ test('the frozen version 1 database opens whole', async () => {
   expect(await repository.dayCounts()).toEqual(countLogsByHabit(journalV1.habitLogs));
   expect(await repository.list('dreamDrafts')).toMatchObject([
     { id: '', form: { text: 'Half a dream', symbol: { tags: ['moon'], typing: 'ti' } } },
+  ]);
+});
+
+test('the frozen version 2 database opens whole', async () => {
+  const repository = repositoryOn(
+    sqliteConnection(readFileSync('tests/fixtures/journal-v2.sqlite')),
+  );
+  expect(await repository.exportAll()).toEqual(journalOf(backupV2));
+  expect(await repository.dayCounts()).toEqual(countLogsByHabit(backupV2.habitLogs));
+  expect(await repository.settings()).toMatchObject({ lastExportAt: '2027-01-06T09:00:00+01:00' });
+  expect(await repository.list('dreamDrafts')).toEqual([
+    { id: 'dream-1', form: { title: 'The café' } },
   ]);
 });
 
