@@ -8,6 +8,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { usePalette, useScheme } from '@/theme/theme';
 
 import { navigationRef, showRecord } from './actions';
+import { followLinks } from './followLinks';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -33,7 +34,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={linking}
+      linking={{ ...linking, subscribe: followLinks }}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ formatter: () => t('app.name') }}
       onReady={() => setReady(true)}

@@ -39,8 +39,10 @@ function tab(path: string, screens: PathConfig<PaneRoutes>['screens']): PathConf
   return { path, initialRouteName: 'Home', screens: { Home: '', ...screens } };
 }
 
+export const SCHEME = 'dreamjournal://';
+
 export const linking: LinkingOptions<RootRoutes> = {
-  prefixes: ['dreamjournal://'],
+  prefixes: [SCHEME],
   config: {
     initialRouteName: 'Tabs',
     screens: {
