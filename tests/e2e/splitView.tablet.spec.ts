@@ -172,6 +172,23 @@ test('a toast never covers the "+", where its Undo would be hit by mistake', asy
   });
 });
 
+test("a phone's header shows the longest name whole, and a wider window puts it back", async ({
+  page,
+}) => {
+  const habit = aHabit({ name: 'Practise the Bach partita slowly, with a metronome' });
+  await start(page, { journal: { habits: [habit] }, path: `/habits/${habit.id}` });
+  const title = heading(page, habit.name);
+  for (const [width, height, isUnder] of [
+    [320, 568, true],
+    [1180, 400, false],
+  ]) {
+    await resize(page, width, height);
+    await expect.poll(async () => (await title.boundingBox())?.y > 44).toBe(isUnder);
+    expect(await title.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+    await expect(page.getByRole('tab', { name: 'Values' })).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a tap outside a sheet closes it', async ({ page }) => {
   await start(page);
   await button(page, 'Log mood').click();

@@ -12,6 +12,7 @@ import {
   PHONE,
   press,
   resize,
+  settle,
   TABLET,
   type,
 } from './app';

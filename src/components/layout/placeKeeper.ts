@@ -1,4 +1,4 @@
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
@@ -8,6 +8,13 @@ interface Frame {
   offsetTop: number;
   offsetHeight: number;
 }
+
+interface ListRow {
+  key: string;
+  index: number;
+}
+
+type DrawnRow = ListRow & { frame: Frame };
 
 /** The top of the view, as a distance into a row, or without `key` into whatever is above the rows. */
 interface Place {
@@ -24,7 +31,7 @@ export interface PlaceKeeper {
   viewResized(view: Size): void;
   contentResized(height: number): void;
   /** Brings a row into view, and keeps it there until the user scrolls. */
-  reveal(row: { key: string; index: number } | undefined): void;
+  reveal(row: ListRow | undefined): void;
   goToTop(): void;
   /** The user is at work in the list, so its changes must not move it. */
   letGo(): void;
@@ -41,17 +48,17 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1;
  * Only the user's own scrolling changes that row: a taller window that pulls the list up does not.
  */
 export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeeper {
-  const rows = new Map<string, { key: string; index: number; frame: Frame }>();
+  const rows = new Map<string, DrawnRow>();
   let view = NO_SIZE;
   let contentHeight = 0;
   let offset = 0;
   let place = TOP;
-  let wanted: { key: string; index: number } | undefined;
+  let wanted: ListRow | undefined;
+  let isOnItsWay = false;
   // Rows take several frames to settle after a resize, so the hold lasts until the user acts.
   let isHolding = false;
 
-  const rowsInOrder = (): { key: string; index: number; frame: Frame }[] =>
-    [...rows.values()].sort((a, b) => a.index - b.index);
+  const rowsInOrder = (): DrawnRow[] => [...rows.values()].sort((a, b) => a.index - b.index);
 
   function frameOf(key: string | undefined): Frame | undefined {
     if (key !== undefined) return rows.get(key)?.frame;
@@ -72,8 +79,9 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
     return frame.offsetTop + into * (hasReflowed ? frame.offsetHeight / size.height : 1);
   }
 
-  function offsetShowing({ key, index }: { key: string; index: number }, from: number): number {
+  function offsetShowing({ key, index }: ListRow, from: number): number {
     const frame = frameOf(key);
+    isOnItsWay = !frame;
     if (!frame) {
       // A long list draws only the rows near the view, so head for where this one should be.
       const [nearest] = rowsInOrder().sort(
@@ -108,11 +116,18 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
       // A browser reports a covered screen as empty.
       if (size.height === 0) return;
       const isResized = !isNear(size.width, view.width) || !isNear(size.height, view.height);
-      const isSettling = isHolding && (isNear(to, offset) || !isNear(height, contentHeight));
-      [offset, view, contentHeight] = [to, { width: size.width, height: size.height }, height];
-      if (isResized || isSettling) return hold();
-      [isHolding, wanted] = [false, undefined];
-      rememberPlace();
+      const isMovedByRows = isHolding && offset > 0 && !isNear(height, contentHeight);
+      view = { width: size.width, height: size.height };
+      contentHeight = height;
+      if (isResized || isMovedByRows) {
+        offset = to;
+        hold();
+      } else if (!isHolding || !isNear(to, offset)) {
+        offset = to;
+        isHolding = false;
+        wanted = undefined;
+        rememberPlace();
+      }
     },
     viewResized({ width, height }) {
       if (height === 0) return;
@@ -125,12 +140,15 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
       if (isHolding) hold();
     },
     reveal(row) {
+      // Going back to the list at once must not strand it halfway to the row.
+      if (!row && wanted && isOnItsWay) return;
       if (wanted) rememberPlace();
       wanted = row;
       if (row) hold();
     },
     goToTop() {
-      [place, wanted] = [TOP, undefined];
+      place = TOP;
+      wanted = undefined;
       hold();
     },
     letGo() {
