@@ -57,7 +57,7 @@ test('the list sits beside its record, and a log in one pane shows in the other'
   );
   expect([list.x, list.width, detail.x]).toEqual([88, 350, 438]);
 
-  await button(page, 'Week overview').click();
+  await button(page, 'Review').click();
   await expect(heading(page, 'Last week')).toBeVisible();
   await row(page, second).click();
   await chooseFromMenu(page, 'Archive');
@@ -130,7 +130,7 @@ test('every way out of a changed form asks first', async ({ page }) => {
     () => page.keyboard.press('Escape'),
     () => openTab(page, 'Habits'),
     () => button(page, 'Add habit').click(),
-    () => button(page, 'Week overview').click(),
+    () => button(page, 'Review').click(),
     () => page.evaluate(() => history.back()),
   ];
   for (const leave of waysOut) {

@@ -74,7 +74,7 @@ const TOURS = {
 };
 
 const OVERVIEWS = [
-  ['Habits', 'Week overview', 'This week'],
+  ['Habits', 'Review', 'This week'],
   ['Dreams', 'Dream insights', 'Top elements'],
 ];
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { act } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Linking } from 'react-native';
 
 import { linking } from '@/navigation/linking';

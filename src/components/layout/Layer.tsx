@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
-import { COVERED, outOfReach } from '../platform/concealment';
+import { Coverable } from '../common/Coverable';
+import { COVERED } from '../platform/concealment';
 
 /** Fills its parent. While another layer shows in its place, it stays mounted but out of reach. */
 export function Layer({
@@ -10,10 +11,9 @@ export function Layer({
   ...rest
 }: ViewProps & { isCovered: boolean }): ReactElement {
   return (
-    <View
-      collapsable={false}
+    <Coverable
+      isCovered={isCovered}
       style={[StyleSheet.absoluteFill, style, isCovered && COVERED]}
-      {...outOfReach(isCovered)}
       {...rest}
     />
   );
