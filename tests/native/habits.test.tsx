@@ -108,3 +108,44 @@ test('a failed write says so, keeps the form, and can be tried again', async () 
   await press('Save');
   expect(await repository.count('habits')).toBe(3);
 });
+
+test('a new weekly reminder starts out quiet when done, until the user says otherwise', async () => {
+  const { repository } = await launch();
+  const quiet = () => control(/^Quiet when done/, 'switch');
+  await press('Add habit');
+  await type('Name', 'Swim');
+  await press('Reminder', 'switch');
+  expect(quiet()).not.toBeChecked();
+  await press('Weekly', 'radio');
+  expect(quiet()).toBeChecked();
+  await press(/^Quiet when done/, 'switch');
+  await press('Monthly', 'radio');
+  expect(quiet()).not.toBeChecked();
+  await press(/^Quiet when done/, 'switch');
+  await press('Save');
+  expect(await repository.list('habits')).toMatchObject([{ quietWhenDone: true }]);
+});
+
+test("a screen reader opens the day's log, where a note that cannot be stored is not dropped", async () => {
+  const { database, repository } = await launch({ journal });
+  await openTab('Habits');
+  fireEvent(control('Log Run'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'longpress' },
+  });
+  await settle();
+  await type('Note', 'Windy');
+  const [first] = await repository.list('habitNotes');
+  await type('Note', '');
+
+  database.isFull = true;
+  await type('Note', 'Sore knee');
+  await press('Previous day');
+  await press('Keep editing');
+  expect(field('Note')).toHaveDisplayValue('Sore knee');
+
+  database.isFull = false;
+  await press('Close');
+  const notes = await repository.list('habitNotes');
+  expect(notes).toMatchObject([{ habitId: run.id, date: '2026-06-10', text: 'Sore knee' }]);
+  expect(notes[0].id).not.toBe(first.id);
+});
