@@ -33,12 +33,6 @@ export const historyIn = (state: JournalState, habit: Habit): History =>
 export const activeHabits = (state: JournalState): Habit[] =>
   state.habits.filter((habit) => !habit.archived);
 
-export function habitsMetNow(state: JournalState): number {
-  return activeHabits(state)
-    .map((habit) => historyIn(state, habit))
-    .filter((history) => history.verdictOf(history.currentPeriod) === 'met').length;
-}
-
 export function useViewpoint(): Viewpoint {
   const today = useJournal((state) => state.today);
   const weekStart = useJournal((state) => state.settings.weekStart);

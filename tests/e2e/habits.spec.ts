@@ -60,7 +60,7 @@ test('twelve fast taps in one place give 8/8, even where a toast would land', as
   const more = await button(page, 'Add one to Water').boundingBox();
   for (let tap = 0; tap < 12; tap++) await page.mouse.click(more.x + 4, more.y + 22, { delay: 20 });
   await expect(chip(page, water)).toContainText('8/8 today');
-  await expect(dialog(page)).toHaveCount(0);
+  await expect(button(page, 'Add one to Water')).toHaveCount(0);
   expect((await exported(page)).habitLogs).toHaveLength(8);
 });
 

@@ -69,9 +69,9 @@ export function completionsOn(history: History, day: Day): number {
   return day > history.today ? 0 : countOn(history.counts, day);
 }
 
-export function completionsBetween(history: History, first: Day, last: Day, everyDays = 1): number {
+export function completionsBetween(history: History, first: Day, last: Day): number {
   let total = 0;
-  for (let day = first; day <= last; day += everyDays) total += completionsOn(history, day);
+  for (let day = first; day <= last; day++) total += completionsOn(history, day);
   return total;
 }
 

@@ -61,7 +61,6 @@ export const habits = {
     checkIn: 'Log {{name}}',
     openLog: "Open today's log for {{name}}",
     addOne: 'Add one to {{name}}',
-    reminderAt: 'reminder {{time}}',
     archivedToast:
       '{{name}} is archived. Periods missed meanwhile end its streak; a rest keeps it.',
     archivedNote:
@@ -88,8 +87,8 @@ export const habits = {
     starts: '{{left}} starts a streak',
     makes: '{{left}} makes it {{length}}',
     keeps_zero: 'with its rest days, the streak is safe',
-    keeps_one: 'with its rest days, {{count}} keeps the streak',
-    keeps_other: 'with its rest days, {{count}} keep the streak',
+    keeps_one: 'with its rest days, {{count}} more keeps the streak',
+    keeps_other: 'with its rest days, {{count}} more keep the streak',
     met: {
       daily: 'Done for today',
       weekly: 'Target met this week',

@@ -1,11 +1,6 @@
 import { weekdayOf, type Day, type WeekStart } from '@/domain/calendar';
 import { nextDayOn } from '@/domain/habits/due';
-import {
-  completionsOn,
-  standingOn,
-  type HabitStatus,
-  type Standing,
-} from '@/domain/habits/figures';
+import { completionsOn, standingOn } from '@/domain/habits/figures';
 import type { History } from '@/domain/habits/history';
 import { daysOfRest, type RestSpan } from '@/domain/habits/restDays';
 import { currentStreak } from '@/domain/habits/streaks';
@@ -93,24 +88,5 @@ export function habitSpoken(habit: Habit, history: History, day: Day = history.t
     statusText(habit, history, day),
     t('habits.streakSpoken', { length: lengthText(habit.period, currentStreak(history)) }),
     t(`habits.${day === history.today ? 'state' : 'pastState'}.${state}`),
-  );
-}
-
-export function progressText(
-  period: Period,
-  { progress, target }: Standing,
-  isPast = false,
-): string {
-  const figure = t('common.fraction', { part: progress, whole: target });
-  return t(`habits.${isPast ? 'pastProgress' : 'progress'}.${period}`, { figure });
-}
-
-export function statusSpoken({ name, period }: Habit, status: HabitStatus): string {
-  const state = status.isMet ? 'met' : status.isLoggedToday ? 'logged' : 'waiting';
-  return spoken(
-    name,
-    progressText(period, status),
-    t('habits.streakSpoken', { length: lengthText(period, status.streak) }),
-    t(`habits.state.${state}`),
   );
 }

@@ -29,7 +29,7 @@ function entryText(habit: Habit, { date, createdAt, count }: HabitLog, today: Da
 
 /** Part of a row shows that there is more to scroll to. */
 function rowsInView({ period, target }: Habit): number {
-  return period === 'daily' ? Math.min(target, 2.6) : 1.6;
+  return period === 'daily' && target <= 2 ? target : 1.6;
 }
 
 interface Props {
@@ -48,7 +48,7 @@ export function DayLogEntries({ habit, day, today }: Props): ReactElement {
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       style={[styles.panel, { height }]}
-      contentContainerStyle={logs?.length === 0 && styles.centred}
+      contentContainerStyle={styles.centred}
     >
       {logs?.length === 0 && (
         <Text tone="secondary" centered>

@@ -35,8 +35,8 @@ export function HabitEditor({ habit }: { habit?: Habit }): ReactElement {
         labelOf={(option) => t(`habitEditor.periods.${option}`)}
         {...form.field('period')}
       />
-      {period === 'daily' && <WeekdaysField {...form.field('weekdays')} />}
       <TargetField form={form} />
+      {period === 'daily' && <WeekdaysField {...form.field('weekdays')} />}
       {habit && <GoalChangeNote habit={habit} form={form} />}
       <IconField color={color} {...form.field('icon')} />
       <ColorField {...form.field('color')} />

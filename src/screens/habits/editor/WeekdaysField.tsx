@@ -6,10 +6,11 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import type { Field } from '@/components/forms/useForm';
+import { useTextRoom } from '@/components/layout/pane';
 import { toggled } from '@/domain/collections';
 import { weekdaysFrom, weekdaysOf, type Weekday } from '@/domain/habits/weekdays';
 import { t } from '@/i18n';
-import { radius, space } from '@/theme/metrics';
+import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
 import { weekdayText } from '../wording';
@@ -22,6 +23,8 @@ export function WeekdaysField({
 }: Field<Weekday[]>): ReactElement {
   const styles = useStyles();
   const { weekStart } = useViewpoint();
+  // Seven in a row, or else four and three.
+  const flexBasis = useTextRoom() >= 7 * TOUCH_TARGET ? '13%' : '22%';
   const label = t('habitEditor.weekdays');
   return (
     <FieldFrame label={label} error={error} attention={attention}>
@@ -34,7 +37,7 @@ export function WeekdaysField({
               role="checkbox"
               label={weekdayText(weekday, 'long')}
               aria-checked={isChosen}
-              style={[styles.day, isChosen && styles.chosen]}
+              style={[styles.day, { flexBasis }, isChosen && styles.chosen]}
               onPress={() => onChange(weekdaysOf({ weekdays: toggled(value, weekday) }))}
             >
               <Text variant="caption" tone={isChosen ? 'onAccent' : 'secondary'} centered>
@@ -51,8 +54,6 @@ export function WeekdaysField({
 const useStyles = themedStyles((colors) => ({
   // The gap is drawn inside the target, so that seven fit across a phone.
   day: {
-    flexGrow: 1,
-    paddingHorizontal: space.xs,
     borderWidth: 2,
     borderColor: colors.page,
     borderRadius: radius.control,

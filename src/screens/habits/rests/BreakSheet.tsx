@@ -10,7 +10,9 @@ import { useForm } from '@/components/forms/useForm';
 import { present } from '@/components/overlays/overlays';
 import { Sheet } from '@/components/overlays/Sheet';
 import { toDay } from '@/domain/calendar';
+import type { IsoDateTime } from '@/domain/datetime';
 import { breakFrom, spanFromDates, type BreakDates } from '@/domain/habits/breakForm';
+import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { namesOrCount } from '@/i18n/habitPhrases';
 import { spoken } from '@/i18n/phrases';
@@ -56,8 +58,11 @@ function BreakSheet({ firstChosen, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState(
     habits.length === 1 ? habits.map(({ id }) => id) : firstChosen,
   );
+  // The habit that the sheet was opened for must be in view, however long the list is.
+  const rank = ({ id }: Habit): number => (firstChosen.includes(id) ? 0 : 1);
+  const listed = [...habits].sort((a, b) => rank(a) - rank(b));
   const form = useForm({
-    initial: (moment: string) => breakFrom(toDay(moment)),
+    initial: (moment: IsoDateTime) => breakFrom(toDay(moment)),
     check: spanFromDates,
     save: async ({ from, until }) =>
       chosen.length > 0 && restHabits(chosen, toDay(from), until ? toDay(until) : undefined),
@@ -78,7 +83,7 @@ function BreakSheet({ firstChosen, onClose }: Props): ReactElement {
     >
       {firstChosen.length === 0 && <ResumeOffer onResumed={onClose} />}
       <BreakDateFields form={form} />
-      <HabitChecklist habits={habits} chosen={chosen} onChange={setChosen} />
+      <HabitChecklist habits={listed} chosen={chosen} onChange={setChosen} />
     </Sheet>
   );
 }
