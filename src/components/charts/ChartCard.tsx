@@ -31,10 +31,23 @@ interface Props {
   children: ReactNode;
 }
 
-export function ChartCard({ title, caption, control, paging, action, isPaired, testID, children }: Props): ReactElement {
+export function ChartCard({
+  title,
+  caption,
+  control,
+  paging,
+  action,
+  isPaired,
+  testID,
+  children,
+}: Props): ReactElement {
   const isControlBeside = useTextRoom() >= CONTROL_BESIDE_FROM_ROOM && Boolean(control);
   return (
-    <Card gap="sm" testID={testID} style={[isControlBeside ? styles.cardWithControl : styles.card, isPaired && styles.paired]}>
+    <Card
+      gap="sm"
+      testID={testID}
+      style={[isControlBeside ? styles.cardWithControl : styles.card, isPaired && styles.paired]}
+    >
       <Row gap="xs" style={[styles.header, !isControlBeside && styles.close]}>
         <Row grow wrap gap="none" style={styles.titles}>
           <SectionLabel>{title}</SectionLabel>
@@ -46,7 +59,9 @@ export function ChartCard({ title, caption, control, paging, action, isPaired, t
         </Row>
         {isControlBeside && <View style={styles.control}>{control}</View>}
         {(paging || action) && (
-          <Row style={styles.buttons}>{paging ? <Pager bare subject={title} {...paging} /> : action}</Row>
+          <Row style={styles.buttons}>
+            {paging ? <Pager bare subject={title} {...paging} /> : action}
+          </Row>
         )}
       </Row>
       {!isControlBeside && control}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MeterRow } from '@/components/charts/MeterRow';
 import { ChartCard } from '@/components/charts/ChartCard';
+import { MeterRow } from '@/components/charts/MeterRow';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
@@ -22,24 +22,28 @@ export function MilestoneCard({ history, color }: CardProps): ReactElement {
   const goal = milestone ?? bestStreak(history);
   const left = lengthText(period, goal - streak);
   return (
-    <ChartCard title={t(milestone ? 'detail.milestone' : 'detail.yourBest')} isPaired><Column gap="snug">
-      <MeterRow
-        label={
-          goal === streak
-            ? t('detail.atBest')
-            : t(milestone ? 'detail.toMilestone' : 'detail.toBest', { left })
-        }
-        figure={lengthText(period, goal)}
-        share={streak / goal}
-        color={color}
-      />
-      <Row accessible>
-        <Titles
-          title={t('detail.total')}
-          subtitle={t('detail.since', { date: dayAndMonth(startDay, today) })}
+    <ChartCard title={t(milestone ? 'detail.milestone' : 'detail.yourBest')} isPaired>
+      <Column gap="snug">
+        <MeterRow
+          label={
+            goal === streak
+              ? t('detail.atBest')
+              : t(milestone ? 'detail.toMilestone' : 'detail.toBest', { left })
+          }
+          figure={lengthText(period, goal)}
+          share={streak / goal}
+          color={color}
         />
-        <Text variant="title">{t('detail.totalFigure', { total: totalCompletions(history) })}</Text>
-      </Row>
-    </Column></ChartCard>
+        <Row accessible>
+          <Titles
+            title={t('detail.total')}
+            subtitle={t('detail.since', { date: dayAndMonth(startDay, today) })}
+          />
+          <Text variant="title">
+            {t('detail.totalFigure', { total: totalCompletions(history) })}
+          </Text>
+        </Row>
+      </Column>
+    </ChartCard>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useDailyMoods } from '@/application/queries/dailyMoods';
-import { MeterRow } from '@/components/charts/MeterRow';
 import { ChartCard } from '@/components/charts/ChartCard';
+import { MeterRow } from '@/components/charts/MeterRow';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { withDecimals } from '@/domain/collections';
@@ -33,8 +33,12 @@ function Findings({ link, color }: { link: MoodLink; color: string }): ReactElem
       ))}
       {link.kind === 'clear' ? (
         <Column testID="mood-link-clear" accessible>
-          <Text>{t(link.with.average > link.without.average ? 'moodLink.higher' : 'moodLink.lower')}</Text>
-          <Text variant="caption" tone="secondary">{t('moodLink.noCause')}</Text>
+          <Text>
+            {t(link.with.average > link.without.average ? 'moodLink.higher' : 'moodLink.lower')}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t('moodLink.noCause')}
+          </Text>
         </Column>
       ) : (
         <Text>{t('moodLink.unclear')}</Text>
@@ -46,7 +50,12 @@ function Findings({ link, color }: { link: MoodLink; color: string }): ReactElem
 export function MoodLinkCard({ history, color }: CardProps): ReactElement {
   const moods = useDailyMoods(history.today);
   return (
-    <ChartCard title={t('moodLink.title')} caption={t('moodLink.window')} isPaired testID={moods && 'mood-link'}>
+    <ChartCard
+      title={t('moodLink.title')}
+      caption={t('moodLink.window')}
+      isPaired
+      testID={moods && 'mood-link'}
+    >
       {moods && <Findings link={moodLinkOf(history, moods)} color={color} />}
     </ChartCard>
   );

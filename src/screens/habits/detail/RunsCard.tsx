@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MeterRow } from '@/components/charts/MeterRow';
 import { ChartCard } from '@/components/charts/ChartCard';
+import { MeterRow } from '@/components/charts/MeterRow';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { longestRuns } from '@/domain/habits/streaks';
@@ -16,17 +16,19 @@ const RUNS_SHOWN = 5;
 export function RunsCard({ history, color }: CardProps): ReactElement {
   const runs = longestRuns(history, RUNS_SHOWN);
   return (
-    <ChartCard title={t('detail.runs')} isPaired><Column gap="snug">
-      {runs.length === 0 && <Text tone="secondary">{t('detail.noRuns')}</Text>}
-      {runs.map((run) => (
-        <MeterRow
-          key={run.first}
-          label={daySpan(run, history.today)}
-          figure={lengthText(history.period, run.length)}
-          share={run.length / (runs[0] ?? run).length}
-          color={color}
-        />
-      ))}
-    </Column></ChartCard>
+    <ChartCard title={t('detail.runs')} isPaired>
+      <Column gap="snug">
+        {runs.length === 0 && <Text tone="secondary">{t('detail.noRuns')}</Text>}
+        {runs.map((run) => (
+          <MeterRow
+            key={run.first}
+            label={daySpan(run, history.today)}
+            figure={lengthText(history.period, run.length)}
+            share={run.length / (runs[0] ?? run).length}
+            color={color}
+          />
+        ))}
+      </Column>
+    </ChartCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ShareBars } from '@/components/charts/ShareBars';
 import { ChartCard, useChartWidth } from '@/components/charts/ChartCard';
+import { ShareBars } from '@/components/charts/ShareBars';
 import { Text } from '@/components/common/Text';
 import { partsOfDay, type DayRange } from '@/domain/calendar';
 import type { History } from '@/domain/habits/history';

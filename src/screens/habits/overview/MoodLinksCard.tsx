@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
 import { withDecimals } from '@/domain/collections';
+import type { HabitHistory } from '@/domain/habits/habitHistory';
 import type { Habit } from '@/domain/records/types';
 import {
   LEAST_DAYS_PER_SIDE,
@@ -20,7 +21,6 @@ import { t } from '@/i18n';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 
-import type { HabitHistory } from './useActiveHistories';
 import { HabitIcon } from '../components/HabitIcon';
 
 const SHOWN_AT_FIRST = 2;

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { activeHistories } from '@/application/activeHistories';
 import { useViewpoint } from '@/application/selectors';
+import { useJournal } from '@/application/store';
 import { usePaging } from '@/components/charts/usePaging';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Pager } from '@/components/common/Pager';
@@ -21,7 +23,6 @@ import { MonthHeadings, MonthRow } from './MonthRow';
 import { MoodLinksCard } from './MoodLinksCard';
 import { SpanSummary } from './SpanSummary';
 import { spanTitles } from './spanWording';
-import { useActiveHistories } from './useActiveHistories';
 import { useGridLayout } from './useGridLayout';
 import { WeekdayHeadings } from './WeekdayHeadings';
 import { WeekRow } from './WeekRow';
@@ -40,7 +41,8 @@ const SWITCH_IN_HEADER_FROM_ROOM = 530;
 
 export function Review(): ReactElement {
   const [span, showSpan] = useReviewSpan();
-  const histories = useActiveHistories();
+  // Deferred, so that figures over every habit never hold up a tick.
+  const histories = useDeferredValue(useJournal(activeHistories));
   const { today, weekStart } = useViewpoint();
   const { gutters } = useGridLayout(span);
   const { height } = useWindowDimensions();

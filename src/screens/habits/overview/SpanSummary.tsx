@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useViewpoint } from '@/application/selectors';
 import { CardPair } from '@/components/charts/CardPair';
 import { Column } from '@/components/common/Stack';
+import type { HabitHistory } from '@/domain/habits/habitHistory';
 import { rangeOf } from '@/domain/periods';
 import { spanScale, type Span } from '@/domain/review/spans';
 import { space } from '@/theme/metrics';
@@ -12,7 +13,6 @@ import { ByMonthCard } from './ByMonthCard';
 import { MoodLinksCard } from './MoodLinksCard';
 import { SpanTiles } from './SpanTiles';
 import { whenText } from './spanWording';
-import type { HabitHistory } from './useActiveHistories';
 
 interface Props {
   histories: readonly HabitHistory[];

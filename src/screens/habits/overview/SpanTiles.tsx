@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsWide } from '@/components/charts/CardPair';
 import { FigureTile, FigureTiles } from '@/components/common/FigureTile';
 import { Text } from '@/components/common/Text';
 import type { DayRange } from '@/domain/calendar';
+import type { HabitHistory } from '@/domain/habits/habitHistory';
 import { longestRun, perfectDays, targetsMet } from '@/domain/review/figures';
 import { t } from '@/i18n';
 import { dayAndMonth } from '@/i18n/dates';
@@ -12,8 +14,6 @@ import { space } from '@/theme/metrics';
 import { percentText } from '../chartWording';
 import { lengthText } from '../wording';
 import { shareAgainst } from './spanWording';
-import type { HabitHistory } from './useActiveHistories';
-import { useIsWide } from '@/components/charts/CardPair';
 
 interface Props {
   histories: readonly HabitHistory[];

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AXIS_LABEL_HEIGHT } from '@/components/charts/AxisLabel';
+import { useIsWide } from '@/components/charts/CardPair';
 import { DayCells } from '@/components/charts/DayCells';
 import type { Box } from '@/components/charts/shapes';
 import { Column, Row } from '@/components/common/Stack';
@@ -21,7 +22,6 @@ import { useHabitColor } from '@/theme/theme';
 
 import { daysSpoken, metText, percentText } from '../chartWording';
 import { totalText } from './spanWording';
-import { useIsWide } from '@/components/charts/CardPair';
 
 /** Where a span's days go in a drawing. */
 export interface Strip {

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHistory } from '@/application/selectors';
+import { useIsWide } from '@/components/charts/CardPair';
 import { Titles } from '@/components/common/Titles';
 import { Touchable } from '@/components/common/Touchable';
 import { sequence } from '@/domain/calendar';
@@ -14,7 +15,6 @@ import { space } from '@/theme/metrics';
 
 import type { RowProps } from './gridProps';
 import { weekTotalText } from './spanWording';
-import { useIsWide } from '@/components/charts/CardPair';
 import { WeekCell } from './WeekCell';
 import { WeekDays } from './WeekDays';
 import { HabitIcon } from '../components/HabitIcon';
