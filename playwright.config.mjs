@@ -22,6 +22,8 @@ export default defineConfig({
     baseURL,
     launchOptions: launchOptions(),
     timezoneId: 'UTC',
+    // Each test would otherwise copy the whole build into its cache. The offline test allows it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     actionTimeout: 30_000,
   },

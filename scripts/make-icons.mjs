@@ -1,4 +1,4 @@
-// Draws the app's icons into assets/: a crescent moon inside a progress ring.
+// Draws the app's icons into assets/ and public/: a crescent moon inside a progress ring.
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './chromium.mjs';
@@ -17,11 +17,17 @@ const mark = (scale, ring = '#DDA877', moon = CREAM) => `
   </g>`;
 
 const ICONS = {
-  icon: [1024, ground(0) + mark(1)],
-  'adaptive-icon': [1024, mark(0.7)],
-  'splash-icon': [512, `<g transform="translate(17 17) scale(0.66)">${ground(50) + mark(1)}</g>`],
-  'notification-icon': [96, mark(1.3, '#FFF', '#FFF')],
-  favicon: [64, ground(22) + mark(1.1)],
+  'assets/icon': [1024, ground(0) + mark(1)],
+  'assets/adaptive-icon': [1024, mark(0.7)],
+  'assets/splash-icon': [
+    512,
+    `<g transform="translate(17 17) scale(0.66)">${ground(50) + mark(1)}</g>`,
+  ],
+  'assets/notification-icon': [96, mark(1.3, '#FFF', '#FFF')],
+  'assets/favicon': [64, ground(22) + mark(1.1)],
+  'public/icon-192': [192, ground(22) + mark(1)],
+  'public/icon-512': [512, ground(22) + mark(1)],
+  'public/icon-maskable': [512, ground(0) + mark(0.9)],
 };
 
 const browser = await chromium.launch(launchOptions());
@@ -30,6 +36,6 @@ for (const [name, [size, drawing]] of Object.entries(ICONS)) {
   await page.setContent(
     `<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${drawing}</svg>`,
   );
-  await page.screenshot({ path: `assets/${name}.png`, omitBackground: name !== 'icon' });
+  await page.screenshot({ path: `${name}.png`, omitBackground: name !== 'assets/icon' });
 }
 await browser.close();
