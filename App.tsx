@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/application/queryClient';
+import { ClearOfWindowControls } from '@/components/layout/ClearOfWindowControls';
 import { CrashBoundary } from '@/screens/startup/CrashBoundary';
 import { Launch } from '@/screens/startup/Launch';
 import { Themed } from '@/screens/startup/Themed';
@@ -13,15 +14,17 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <Themed>
-              <CrashBoundary>
-                <Launch />
-              </CrashBoundary>
-            </Themed>
-          </QueryClientProvider>
-        </KeyboardProvider>
+        <ClearOfWindowControls>
+          <KeyboardProvider>
+            <QueryClientProvider client={queryClient}>
+              <Themed>
+                <CrashBoundary>
+                  <Launch />
+                </CrashBoundary>
+              </Themed>
+            </QueryClientProvider>
+          </KeyboardProvider>
+        </ClearOfWindowControls>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

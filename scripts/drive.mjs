@@ -4,9 +4,9 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** `file` is a path, a buffer, or a journal to be written as JSON. */
-export async function pickFile(page, file) {
+export async function pickFile(page, file, opener = 'Import data') {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import data').click();
+  await button(page, opener).click();
   const buffer = Buffer.isBuffer(file) ? file : Buffer.from(JSON.stringify(file));
   await (
     await chooser
@@ -15,10 +15,17 @@ export async function pickFile(page, file) {
   );
 }
 
+const LONG = { timeout: 120_000 };
+
+/** An empty device offers Restore whatever the mode, and Replace may ask a second time. */
 export async function importFile(page, file, mode = 'Replace') {
+  const sheet = page.getByRole('dialog');
+  const [again, done] = [button(sheet, 'Replace everything'), page.getByTestId('import-done')];
   await pickFile(page, file);
-  await button(page, mode).click({ timeout: 120_000 });
-  await page.getByTestId('import-done').waitFor({ timeout: 120_000 });
+  await button(sheet, mode).or(button(sheet, 'Restore')).click(LONG);
+  await again.or(done).waitFor(LONG);
+  if (await again.isVisible()) await again.click();
+  await done.waitFor(LONG);
 }
 
 /** Skips the intro of a fresh install and imports a journal, ending in Settings. */

@@ -1,17 +1,27 @@
-import { DEFAULT_SETTINGS, emptyLists } from '@/domain/records/journal';
+import { emptyLists } from '@/domain/records/journal';
 import { services } from '@/services';
 
+import { freshSettings } from './locale';
 import { rewriteJournal } from './rewrite';
+import { resumeJournal } from './startup';
+
+/** Deleting the file, where deleting its rows would not, also works when it is damaged or storage is full. */
+async function startEmpty(): Promise<void> {
+  const { repository, journalFile } = services;
+  await repository.whileClosed(journalFile.deleteAll);
+  const settings = { ...freshSettings(), onboarded: true };
+  // The records are gone by now, and must leave the screen even if the settings cannot be written.
+  await repository.replaceAll({ ...emptyLists(), settings }).catch(() => undefined);
+}
 
 /** `leftovers` means that the records are gone but a copy may remain, so erasing should be repeated. */
 export async function eraseJournal(): Promise<'erased' | 'leftovers' | undefined> {
-  const blank = { ...emptyLists(), settings: { ...DEFAULT_SETTINGS, onboarded: true } };
-  if (!(await rewriteJournal(() => services.repository.replaceAll(blank), { startsAfresh: true })))
-    return undefined;
+  // First, since an export in the cache may be what fills the storage.
   const sweeps = await Promise.allSettled([
-    services.repository.compact(),
     services.files.clearCache(),
     services.reminders.dismissShown(),
   ]);
+  if (!(await rewriteJournal(startEmpty, { startsAfresh: true }))) return undefined;
+  await resumeJournal();
   return sweeps.every(({ status }) => status === 'fulfilled') ? 'erased' : 'leftovers';
 }

@@ -1,8 +1,10 @@
 import { groupBy } from '@/domain/collections';
 import { inUserOrder } from '@/domain/habits/order';
 import { services } from '@/services';
-import { StorageError } from '@/services/repository/errors';
+import { isDamage, StorageError } from '@/services/repository/errors';
 
+import { markChanged } from './exportMarks';
+import { freshSettings } from './locale';
 import { keepRemindersInStep, syncReminders } from './reminders';
 import { useJournal, type JournalState } from './store';
 import { catchUp } from './time';
@@ -12,7 +14,7 @@ type Stored = Pick<JournalState, 'settings' | 'habits' | 'counts' | 'rests' | 'v
 export async function readStored(): Promise<Stored> {
   const { repository } = services;
   return {
-    settings: await repository.settings(),
+    settings: await repository.settings(freshSettings()),
     habits: inUserOrder(await repository.list('habits')),
     counts: await repository.dayCounts(),
     rests: groupBy(await repository.list('habitRests'), ({ habitId }) => habitId),
@@ -45,11 +47,21 @@ export async function openJournal(): Promise<void> {
     });
   } catch (error) {
     if (!(error instanceof StorageError)) throw error;
-    useJournal.setState({ isLoaded: false, openError: error });
+    useJournal.setState({ isLoaded: false, openError: error, isDamaged: isDamage(error) });
     return;
   }
+  services.repository.onRecordsChanged(markChanged);
   keepRemindersInStep();
   void syncReminders({ rearm: true });
   // Whatever cannot be deleted now is tried again at the next launch.
   services.files.clearCache().catch(() => undefined);
+  void services.files
+    .askToPersist()
+    .then((isKept) => useJournal.setState({ mayBeCleared: !isKept }));
+}
+
+/** Goes on with a journal that was just erased or restored, also from the intro or a failure screen. */
+export async function resumeJournal(): Promise<void> {
+  useJournal.setState({ isDamaged: false, showsIntro: false });
+  if (!useJournal.getState().isLoaded) await openJournal();
 }

@@ -16,6 +16,8 @@ export interface JournalState {
   openError: StorageError | undefined;
   /** Set once a read or a write has met a damaged part of the file. */
   isDamaged: boolean;
+  /** The browser would not promise to keep the journal when space runs low. */
+  mayBeCleared: boolean;
   showsIntro: boolean;
   today: Day;
   hour: number;
@@ -35,6 +37,7 @@ export const useJournal = create<JournalState>(() => ({
   isLoaded: false,
   openError: undefined,
   isDamaged: false,
+  mayBeCleared: false,
   showsIntro: false,
   today: 0,
   hour: 0,

@@ -4,6 +4,7 @@ import type { Services } from '.';
 import { createDeviceClock } from './clock/deviceClock';
 import { deviceFiles } from './files/deviceFiles';
 import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceJournalFile } from './journalFile/deviceJournalFile';
 import { createDeviceReminders } from './reminders/deviceReminders';
 import { createRepository } from './repository/createRepository';
 import { connect } from './repository/sqlite/connect';
@@ -12,6 +13,7 @@ import { createSqliteDatabase } from './repository/sqlite/sqliteDatabase';
 export function createDeviceServices(): Services {
   return {
     repository: createRepository(createSqliteDatabase(connect)),
+    journalFile: deviceJournalFile,
     reminders: createDeviceReminders(),
     files: deviceFiles,
     clock: createDeviceClock(),

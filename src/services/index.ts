@@ -1,11 +1,13 @@
 import type { Clock } from './clock/types';
 import type { Files } from './files/types';
 import type { Haptics } from './haptics/types';
+import type { JournalFile } from './journalFile/types';
 import type { Reminders } from './reminders/types';
 import type { Repository } from './repository/types';
 
 export interface Services {
   repository: Repository;
+  journalFile: JournalFile;
   reminders: Reminders;
   files: Files;
   clock: Clock;

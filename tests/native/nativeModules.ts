@@ -2,7 +2,7 @@
 import { jest } from '@jest/globals';
 
 const FILLED_IN_BY_TESTS =
-  /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion|EscapeKey/;
+  /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion|EscapeKey|WindowControls/;
 const modules = {};
 
 export const nativeModule = (name) =>
@@ -24,3 +24,4 @@ function requireNativeModule(name) {
 
 Object.assign(core, { requireNativeModule, requireOptionalNativeModule: requireNativeModule });
 stub('NotificationsServerRegistrationModule', 'getRegistrationInfoAsync', null);
+stub('WindowControls', 'topInset', 0);

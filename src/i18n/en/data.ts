@@ -1,6 +1,8 @@
 export const data = {
   intro: {
     skip: 'Skip',
+    restore: 'Restore a backup',
+    movingIn: 'Coming from another tracker? “Restore a backup” reads its export too.',
     next: 'Next',
     start: 'Get started',
     page: 'Card {{page}} of {{pages}}',
@@ -18,13 +20,37 @@ export const data = {
     },
   },
   failure: {
-    crashTitle: 'Something went wrong',
-    crashBody: 'Everything you saved is still on this device.',
-    openTitle: "Couldn't open your journal",
-    openBody: 'Nothing has been changed or deleted.',
-    openElsewhere: 'It is open in another tab. Close that tab, then try again.',
-    newerRelease:
-      'It was saved by a newer version of this app, and has been left untouched. Update the app to open it.',
+    unknown: {
+      title: 'Something went wrong',
+      body: 'Everything you saved is still on this device.',
+    },
+    damaged: {
+      title: 'Your journal is damaged',
+      body: 'Its file can no longer be read in full. Export what is left, then restore that or an earlier backup. The damaged file is kept aside.',
+    },
+    full: {
+      title: 'Storage is full',
+      body: 'Your journal is unchanged, but needs some free space to open. Free some, then try again.',
+    },
+    open: { title: "Couldn't open your journal", body: 'Nothing has been changed or deleted.' },
+    openElsewhere: {
+      title: '$t(failure.open.title)',
+      body: 'It is open in another tab. Close that tab, then try again.',
+    },
+    workerFailed: {
+      title: '$t(failure.open.title)',
+      body: 'The part of the app that stores it did not start in this browser. Nothing has been changed or deleted.',
+    },
+    newerRelease: {
+      title: '$t(failure.open.title)',
+      body: 'It was saved by a newer version of this app, and has been left untouched. Update the app to open it.',
+    },
+    actions: {
+      retry: '$t(errors.retry)',
+      export: '$t(exporting.button)',
+      restore: '$t(intro.restore)',
+      erase: '$t(erasing.button)',
+    },
   },
   trouble: {
     full: '{{message}}. Storage is full: free some space first.',
@@ -39,6 +65,10 @@ export const data = {
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     reminders: 'Reminders',
     data: 'Your data',
+    damaged:
+      'Your journal is damaged. Export what can still be read, then import that file or an earlier backup.',
+    mayBeCleared:
+      'This browser refused persistent storage, so it may clear your journal when space runs low. Installing the app usually changes that. Export often.',
     privacy:
       'There is no account and no server. Your journal leaves this device only when you export it.',
   },
@@ -51,39 +81,116 @@ export const data = {
     putOff: 'Not now',
     sharingFailed:
       "Couldn't open the share sheet. The file stays in the app's cache until the next launch; try again.",
-    writingFailed:
-      "Couldn't write the export file. Check that the device has free space, then try again.",
+    writingFailed: "Couldn't write the export file. Try again.",
+    readingFailed: "Couldn't read your journal, so no file was made. Try again.",
+    full: "Couldn't write the export file, because storage is full. Free some space, then try again.",
+    damaged:
+      'Your journal is damaged. The export holds everything that could still be read, and can be imported.',
+    tooDamaged: 'Your journal is too damaged to read, so no file was made.',
+    overLimit: 'The export was made, but it is over 1 GB, which is more than this app can import.',
+    saved: 'The file is saved in that folder.',
+    whereTitle: 'Where should the file go?',
+    whereBody: 'Save it on this device, or share it with another app.',
+    toFolder: 'Save to folder',
+    share: 'Share',
+    last: 'Last export: {{when}}',
+    never: 'Last export: none recorded',
+    moment: '{{day}} at {{time}}',
   },
   importing: {
     button: 'Import data',
-    note: 'You see what is in the file before anything changes.',
+    note: 'A backup, or an export from another tracker. You see what is in the file before anything changes.',
     checking: 'Checking the file',
     working: 'Importing',
     title: 'Import this file?',
-    exported: 'Exported {{day}} at {{time}}',
+    restoreTitle: 'Restore this backup?',
+    refusedTitle: "Couldn't import this file",
+    failed: "Couldn't import, and nothing was changed",
+    exported: 'Exported {{when}}',
+    emptyFile: 'This file holds no records, only settings.',
+    besideDamage:
+      'The journal on this device is damaged. This backup takes its place, and the damaged file is kept aside until you erase all data.',
     onDevice: 'On device',
     inFile: 'In file',
+    ifMerged: 'If merged',
     size: '{{size, number}}',
     sizesSpoken: '{{list}}: {{onDevice}} on device, {{inFile}} in file',
+    changes: {
+      added: '{{size, number}} added',
+      updated: '{{size, number}} updated',
+      removed: '{{size, number}} removed',
+    },
     lists: {
       habits: 'Habits',
       habitLogs: 'Habit logs',
+      habitRests: 'Rests',
+      habitNotes: 'Day notes',
       dreams: 'Dreams',
       moodEntries: 'Moods',
       values: 'Values',
       alignmentRatings: 'Ratings',
       tasks: 'Tasks',
     },
+    fields: {
+      name: 'name',
+      unit: 'unit',
+      title: 'title',
+      text: 'text',
+      reflection: 'reflection',
+      note: 'note',
+      description: 'what matters',
+      actionNote: 'committed action',
+      obstacle: 'obstacle',
+      willingness: 'willingness',
+      elements: 'elements',
+      triggers: 'triggers',
+    },
     merge: 'Merge',
-    mergeNote:
-      'Merging adds {{added}} and updates {{updated, number}}. The later edit of each record wins, and records deleted since the export come back.',
+    mergeNote: 'Merging adds {{added}} and updates {{updated, number}}. $t(importing.mergeRule)',
+    mergeNoteRemoving:
+      'Merging adds {{added}}, updates {{updated, number}} and removes {{removed, number}} (undone elsewhere, or ticked twice). $t(importing.mergeRule)',
+    mergeRule: 'Where both sides changed the same field, the later change wins.',
     records_one: '{{count}} record',
     records_other: '{{count, number}} records',
-    streaksFall: 'Merging would shorten these streaks:',
+    doubles: {
+      title_one: '{{count}} day logged on both sides',
+      title_other: '{{count, number}} days logged on both sides',
+      question: 'Was it one completion, ticked twice?',
+      answers: { usual: 'Depends on the habit', once: 'Count once', add: 'Add them up' },
+      usual: 'A daily habit with a target above 1 adds them up. Any other keeps the higher count.',
+      days: {
+        once: '{{onDevice}} here, {{inFile}} in the file: counted once',
+        add: '{{onDevice}} here, {{inFile}} in the file: added up',
+      },
+    },
+    streaks: 'Streaks that merging changes',
+    overwritten: {
+      title_one: '{{count}} text that merging overwrites',
+      title_other: '{{count, number}} texts that merging overwrites',
+      before: 'Now: “{{text}}”',
+      after: 'After: “{{text}}”',
+      cleared: 'After: empty',
+    },
+    comingBack: {
+      title: 'Only in the file',
+      body: 'Merging adds these, so any that were deleted since the export come back.',
+      others: 'and {{size, number}} more',
+    },
+    showMore: 'Show more ({{size, number}})',
     replace: 'Replace',
     replaceNote: 'Replacing deletes everything on this device and keeps only what is in the file.',
     exportFirst: 'Export first',
+    loss: {
+      title: 'Replace your journal?',
+      body_one:
+        'This device holds {{count}} record that the file lacks. It will be deleted for good.',
+      body_other:
+        'This device holds {{count, number}} records that the file lacks. They will be deleted for good.',
+      confirm: 'Replace everything',
+    },
     done: {
+      restore: 'Your journal is restored.',
+      besideDamage: 'Your journal is restored. The damaged file is kept aside.',
       replace: 'Import finished. Your journal now matches the file.',
       merge: 'Import finished. The file is merged into your journal.',
     },
@@ -91,13 +198,13 @@ export const data = {
   erasing: {
     button: 'Erase all data',
     title: 'Erase all data?',
-    body: 'Every habit, log, dream, mood, value and task on this device will be deleted. This cannot be undone.',
+    body: 'Every habit, log, dream, mood, value and task on this device will be deleted, and the settings go back to their defaults. This cannot be undone.',
     word: 'DELETE',
     field: 'Type {{word}} to confirm',
     confirm: 'Erase',
     working: 'Erasing',
     erased: 'All data erased.',
     leftovers:
-      'Your records are erased, but traces may remain in storage. Free some space and erase again.',
+      'Your records are erased, but an export or a shown reminder may remain. Erase again to remove it.',
   },
 } as const;

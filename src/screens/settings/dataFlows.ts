@@ -1,49 +1,51 @@
 import type { GestureResponderEvent } from 'react-native';
 
-import { exportJournal, mergeJournal, previewImport, replaceJournal } from '@/application/backup';
+import { csvFile } from '@/application/csvExport';
 import { eraseJournal } from '@/application/erase';
+import { sendBackup, sendFile, type ExportResult } from '@/application/exporting';
+import type { ToastAction } from '@/application/toasts';
+import { ask } from '@/components/overlays/ask';
+import type { OnProgress } from '@/domain/progress';
 import { t } from '@/i18n';
+import { services } from '@/services';
+import type { Destination } from '@/services/files/types';
 
 import { confirmErase } from './components/EraseSheet';
-import { showImportPreview } from './components/ImportPreviewSheet';
-import { faultText } from './faultText';
 import { runJob } from './runJob';
 
 export interface Outcome {
   kind: 'done' | 'error';
   text: string;
+  action?: ToastAction;
 }
 
-/** Success has no message: the share sheet does not tell whether the file was saved. */
-export async function exportData(press?: GestureResponderEvent): Promise<Outcome | undefined> {
+async function chooseDestination(press?: GestureResponderEvent): Promise<Destination | undefined> {
   const anchor = { x: press?.nativeEvent?.pageX ?? 0, y: press?.nativeEvent?.pageY ?? 0 };
-  const result = await runJob(t('exporting.working'), (onProgress) =>
-    exportJournal(anchor, onProgress),
-  );
-  return result && result !== 'handedOver'
-    ? { kind: 'error', text: t(`exporting.${result}`) }
-    : undefined;
+  if (!services.files.offersFolder) return anchor;
+  return ask<Destination>({ title: t('exporting.whereTitle'), body: t('exporting.whereBody') }, [
+    { label: t('exporting.toFolder'), answer: 'folder' },
+    { label: t('exporting.share'), answer: anchor, kind: 'secondary' },
+  ]);
 }
 
-/** Reports by callback, because the preview stays open after a failed write, for another try. */
-export async function importData(report: (outcome: Outcome) => void): Promise<void> {
-  const { preview, fault } = (await runJob(t('importing.checking'), previewImport)) ?? {};
-  if (fault) report({ kind: 'error', text: faultText(fault) });
-  if (!preview) return;
+/** Only a folder gets a word of success: the share sheet does not tell whether the file was saved. */
+const exportFlow =
+  (send: (destination: Destination, onProgress: OnProgress) => Promise<ExportResult>) =>
+  async (press?: GestureResponderEvent): Promise<Outcome | undefined> => {
+    const destination = await chooseDestination(press);
+    if (!destination) return undefined;
+    const result = await runJob(t('exporting.working'), (onProgress) =>
+      send(destination, onProgress),
+    );
+    if (!result || result === 'cancelled') return undefined;
+    if (result !== 'sent') return { kind: 'error', text: t(`exporting.${result}`) };
+    return destination === 'folder' ? { kind: 'done', text: t('exporting.saved') } : undefined;
+  };
 
-  showImportPreview(preview, {
-    onExport: exportData,
-    async onImport(mode) {
-      const write = mode === 'replace' ? replaceJournal : mergeJournal;
-      const isStored = await runJob(t('importing.working'), (onProgress) => {
-        onProgress(0);
-        return write(preview.backup, onProgress);
-      });
-      if (isStored) report({ kind: 'done', text: t(`importing.done.${mode}`) });
-      return Boolean(isStored);
-    },
-  });
-}
+export const exportData = exportFlow(sendBackup);
+export const exportCsv = exportFlow((destination, onProgress) =>
+  sendFile(csvFile(onProgress), destination),
+);
 
 export async function eraseData(): Promise<Outcome | undefined> {
   if (!(await confirmErase())) return undefined;

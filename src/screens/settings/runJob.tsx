@@ -11,12 +11,10 @@ import { t } from '@/i18n';
 
 const usePercentDone = create(() => 0);
 
-const stayOpen = (): void => undefined;
-
 function ProgressSheet({ title }: { title: string }): ReactElement {
   const percent = usePercentDone();
   return (
-    <Sheet title={title} onClose={stayOpen}>
+    <Sheet title={title}>
       <View
         accessible
         role="progressbar"

@@ -1,35 +1,43 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { queryClient } from '@/application/queryClient';
-import { useOverlays } from '@/components/overlays/overlays';
-import { t } from '@/i18n';
+import { markDamaged } from '@/application/storageTrouble';
+import { useJournal } from '@/application/store';
+import { closeAllOverlays, useOverlays } from '@/components/overlays/overlays';
 import { forgetLocation } from '@/navigation/location';
+import { isDamage } from '@/services/repository/errors';
 
 import { FailureScreen } from './FailureScreen';
 
-function Crash({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  const cause = error instanceof Error ? error.message : undefined;
-  return (
-    <FailureScreen
-      title={t('failure.crashTitle')}
-      body={t('failure.crashBody')}
-      cause={cause}
-      onRetry={resetErrorBoundary}
-    />
-  );
+function Crash({ error, resetErrorBoundary }: FallbackProps): ReactElement | null {
+  // The fault may lie in a sheet, and the failure screen draws sheets too: wait until they have gone.
+  const sheets = useOverlays((state) => state.stack);
+  const [atCrash] = useState(sheets);
+  if (sheets.some((sheet) => atCrash.includes(sheet))) return null;
+  return <FailureScreen error={error} onRetry={resetErrorBoundary} />;
 }
 
 /** Starts again on Today, so that the screen that failed cannot lock the user out. */
 function startOver(): void {
   queryClient.clear();
-  useOverlays.setState({ stack: [] });
   forgetLocation();
 }
 
+function onError(error: unknown): void {
+  closeAllOverlays();
+  if (isDamage(error)) markDamaged();
+}
+
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
+  const generation = useJournal((state) => state.generation);
   return (
-    <ErrorBoundary FallbackComponent={Crash} onReset={startOver}>
+    <ErrorBoundary
+      FallbackComponent={Crash}
+      onError={onError}
+      onReset={startOver}
+      resetKeys={[generation]}
+    >
       {children}
     </ErrorBoundary>
   );

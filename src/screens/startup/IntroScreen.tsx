@@ -6,12 +6,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { finishIntro } from '@/application/settings';
 import { Button } from '@/components/common/Button';
+import { Coverable } from '@/components/common/Coverable';
 import { Gradient } from '@/components/common/Gradient';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { outOfReach } from '@/components/platform/concealment';
 import { t } from '@/i18n';
+import { showImportOutcome } from '@/screens/settings/components/showImportOutcome';
+import type { Outcome } from '@/screens/settings/dataFlows';
+import { importData } from '@/screens/settings/importFlow';
 import { radius, space } from '@/theme/metrics';
 import { motion } from '@/theme/motion';
 import { themedStyles } from '@/theme/theme';
@@ -23,6 +26,11 @@ const CARDS = [
 ] as const;
 const LAST_PAGE = CARDS.length - 1;
 const SWIPE_TO_TURN = 50;
+
+async function leaveWith(outcome: Outcome): Promise<void> {
+  if (outcome.kind === 'done') await finishIntro();
+  showImportOutcome(outcome);
+}
 
 export function IntroScreen(): ReactElement {
   const styles = useStyles();
@@ -51,18 +59,20 @@ export function IntroScreen(): ReactElement {
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <View style={styles.column}>
-        <Button
-          kind="plain"
-          testID="intro-skip"
-          label={t('intro.skip')}
-          style={styles.skip}
-          onPress={finishIntro}
-        />
+        <Row style={styles.shortcuts}>
+          <Button
+            kind="plain"
+            label={t('intro.restore')}
+            style={styles.restore}
+            onPress={() => importData(leaveWith)}
+          />
+          <Button kind="plain" testID="intro-skip" label={t('intro.skip')} onPress={finishIntro} />
+        </Row>
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View style={styles.window} collapsable={false}>
             <Animated.View style={[styles.strip, slide]}>
               {CARDS.map(({ key, icon }, place) => (
-                <View key={key} style={styles.page} {...outOfReach(place !== page)}>
+                <Coverable key={key} style={styles.page} isCovered={place !== page}>
                   <Gradient style={styles.card}>
                     <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
                       <Icon name={icon} size={72} tone="onGradient" />
@@ -78,9 +88,14 @@ export function IntroScreen(): ReactElement {
                       <Text tone="onGradient" centered>
                         {t(`intro.${key}.body`)}
                       </Text>
+                      {place === 0 && (
+                        <Text variant="caption" tone="onGradient" centered>
+                          {t('intro.movingIn')}
+                        </Text>
+                      )}
                     </ScrollView>
                   </Gradient>
-                </View>
+                </Coverable>
               ))}
             </Animated.View>
           </View>
@@ -115,7 +130,8 @@ const useStyles = themedStyles((colors) => ({
     gap: space.snug,
     paddingVertical: space.md,
   },
-  skip: { alignSelf: 'flex-end', marginRight: space.md },
+  shortcuts: { justifyContent: 'space-between', marginHorizontal: space.md },
+  restore: { flexShrink: 1 },
   window: { flex: 1, overflow: 'hidden' },
   strip: { flex: 1, flexDirection: 'row', width: `${CARDS.length * 100}%` },
   page: { flex: 1, paddingHorizontal: space.md },

@@ -4,38 +4,18 @@ import { useEffect, type ReactElement } from 'react';
 
 import { openJournal } from '@/application/startup';
 import { useJournal } from '@/application/store';
-import { OverlayHost } from '@/components/overlays/OverlayHost';
-import { ToastHost } from '@/components/overlays/ToastHost';
-import { t } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import type { StorageError } from '@/services/repository/errors';
 import { FONTS } from '@/theme/fonts';
 
 import { FailureScreen } from './FailureScreen';
 import { IntroScreen } from './IntroScreen';
+import { Layers } from './Layers';
 import { useLifecycle } from './useLifecycle';
-
-function CannotOpen({ error: { failure, message } }: { error: StorageError }): ReactElement {
-  const isExplained = failure === 'openElsewhere' || failure === 'newerRelease';
-  return (
-    <FailureScreen
-      title={t('failure.openTitle')}
-      body={t(isExplained ? `failure.${failure}` : 'failure.openBody')}
-      cause={isExplained ? undefined : message}
-      onRetry={openJournal}
-    />
-  );
-}
 
 function Journal(): ReactElement {
   const showsIntro = useJournal((state) => state.showsIntro);
   useLifecycle();
-  return (
-    <>
-      <OverlayHost>{showsIntro ? <IntroScreen /> : <RootNavigator />}</OverlayHost>
-      <ToastHost />
-    </>
-  );
+  return <Layers>{showsIntro ? <IntroScreen /> : <RootNavigator />}</Layers>;
 }
 
 /** The splash stays until the journal is read, so no empty state can flash before it. */
@@ -50,5 +30,5 @@ export function Launch(): ReactElement | null {
   }, [isReady]);
 
   if (!isReady) return null;
-  return openError ? <CannotOpen error={openError} /> : <Journal />;
+  return openError ? <FailureScreen error={openError} onRetry={openJournal} /> : <Journal />;
 }

@@ -3,7 +3,7 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { pickDocument } from './pickDocument';
-import { SharingError, wholeFiles, type Anchor, type Files, type OutgoingFile } from './types';
+import { SharingError, type Anchor, type Files, type OutgoingFile } from './types';
 
 const EXPORTS_FOLDER = 'exports';
 // Where expo-document-picker puts its copies.
@@ -73,7 +73,6 @@ async function readPart(file: File, offset: number, length: number): Promise<Uin
 }
 
 export const deviceFiles: Files = {
-  ...wholeFiles,
   offersFolder: Platform.OS === 'android',
 
   send: (file, destination) =>
@@ -91,6 +90,8 @@ export const deviceFiles: Files = {
       read: (offset, length) => readPart(file, offset, length),
     };
   },
+
+  askToPersist: async () => true,
 
   clearCache: async () => [EXPORTS_FOLDER, PICKED_FOLDER].forEach(deleteFromCache),
 };

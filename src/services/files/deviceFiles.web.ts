@@ -1,10 +1,9 @@
 import { pickDocument } from './pickDocument';
-import { wholeFiles, type Files } from './types';
+import type { Files } from './types';
 
 let lastExportUrl = '';
 
 export const deviceFiles: Files = {
-  ...wholeFiles,
   offersFolder: false,
 
   async send({ name, mimeType, write }) {
@@ -27,6 +26,8 @@ export const deviceFiles: Files = {
         new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     };
   },
+
+  askToPersist: () => navigator.storage.persist(),
 
   clearCache: async () => URL.revokeObjectURL(lastExportUrl),
 };

@@ -1,4 +1,4 @@
-import { SharingError, wholeFiles, type Files } from './types';
+import { SharingError, type Files } from './types';
 
 export interface MemoryFiles extends Files {
   cache: Map<string, string>;
@@ -10,7 +10,6 @@ export interface MemoryFiles extends Files {
 
 export function createMemoryFiles(): MemoryFiles {
   const files: MemoryFiles = {
-    ...wholeFiles,
     cache: new Map(),
     canShare: true,
     toPick: undefined,
@@ -33,6 +32,7 @@ export function createMemoryFiles(): MemoryFiles {
         read: async (offset, length) => bytes.subarray(offset, offset + length),
       };
     },
+    askToPersist: async () => true,
     clearCache: async () => files.cache.clear(),
   };
   return files;

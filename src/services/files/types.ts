@@ -32,21 +32,8 @@ export interface Files {
   send(file: OutgoingFile, destination: Destination): Promise<boolean>;
   /** `undefined` when the user cancels. */
   pickFile(): Promise<PickedFile | undefined>;
-  share(name: string, text: string, anchor: Anchor): Promise<void>;
-  pick(): Promise<{ size: number; bytes(): Promise<Uint8Array> } | undefined>;
+  /** Asks that the app's files never be cleared to free space. Only a browser can refuse. */
+  askToPersist(): Promise<boolean>;
   /** Deletes exports and picked files from the cache: they are the journal in plain text. */
   clearCache(): Promise<void>;
 }
-
-export const wholeFiles: Pick<Files, 'share' | 'pick'> & ThisType<Files> = {
-  async share(name, text, anchor) {
-    await this.send(
-      { name, mimeType: 'application/json', write: async (put) => put(text) },
-      anchor,
-    );
-  },
-  async pick() {
-    const file = await this.pickFile();
-    return file && { size: file.size, bytes: () => file.read(0, file.size) };
-  },
-};

@@ -1,52 +1,69 @@
 import { useState, type ReactElement } from 'react';
 
+import { useJournal } from '@/application/store';
 import { Note } from '@/components/common/Note';
 import { t } from '@/i18n';
 
-import { eraseData, exportData, importData, type Outcome } from '../dataFlows';
+import { eraseData, exportCsv, exportData, type Outcome } from '../dataFlows';
+import { importData } from '../importFlow';
+import { useMoment } from '../useMoment';
+import { OutcomeNote, type Flow } from './OutcomeNote';
 import { ActionRow, RowGroup } from './RowGroup';
 
-type Flow = 'export' | 'import' | 'erase';
-
 export function DataGroup(): ReactElement {
+  const lastExport = useMoment(useJournal((state) => state.settings.lastExportAt));
+  const isDamaged = useJournal((state) => state.isDamaged);
+  const mayBeCleared = useJournal((state) => state.mayBeCleared);
   const [last, setLast] = useState<{ flow: Flow; outcome: Outcome | undefined }>();
-  const reportFor = (flow: Flow) => (outcome?: Outcome) => setLast({ flow, outcome });
+
+  /** Takes the last result away, and gives the function that shows the next. */
+  function begin(flow: Flow): (outcome?: Outcome) => void {
+    setLast(undefined);
+    return (outcome) => setLast({ flow, outcome });
+  }
   const noteFor = (flow: Flow): ReactElement | undefined =>
     last?.flow === flow
-      ? last.outcome && <Note testID={`${flow}-${last.outcome.kind}`} {...last.outcome} />
+      ? last.outcome && <OutcomeNote flow={flow} outcome={last.outcome} />
       : undefined;
-
-  function startImport(): Promise<void> {
-    setLast(undefined);
-    return importData(reportFor('import'));
-  }
 
   return (
     <RowGroup title={t('settings.data')}>
       <>
+        {isDamaged && <Note testID="journal-damaged" kind="error" text={t('settings.damaged')} />}
         <ActionRow
           icon="share-outline"
           label={t('exporting.button')}
+          status={lastExport ? t('exporting.last', { when: lastExport }) : t('exporting.never')}
           note={t('exporting.note')}
-          onPress={(press) => exportData(press).then(reportFor('export'))}
+          onPress={(press) => exportData(press).then(begin('export'))}
         />
         {noteFor('export')}
+        {mayBeCleared && <Note text={t('settings.mayBeCleared')} />}
       </>
       <>
         <ActionRow
           icon="download-outline"
           label={t('importing.button')}
           note={t('importing.note')}
-          onPress={startImport}
+          onPress={() => importData(begin('import'))}
         />
         {noteFor('import')}
+      </>
+      <>
+        <ActionRow
+          icon="grid-outline"
+          label={t('csv.button')}
+          note={t('csv.note')}
+          onPress={(press) => exportCsv(press).then(begin('csv'))}
+        />
+        {noteFor('csv')}
       </>
       <>
         <ActionRow
           isDestructive
           icon="trash-outline"
           label={t('erasing.button')}
-          onPress={() => eraseData().then(reportFor('erase'))}
+          onPress={() => eraseData().then(begin('erase'))}
         />
         {noteFor('erase')}
       </>

@@ -24,7 +24,7 @@ function EraseSheet({ onAnswer }: { onAnswer(isConfirmed: boolean): void }): Rea
     </>
   );
   return (
-    <Sheet hasFields title={t('erasing.title')} onClose={cancel} footer={footer}>
+    <Sheet hasCancel title={t('erasing.title')} onClose={cancel} footer={footer}>
       <Text tone="secondary">{t('erasing.body')}</Text>
       <TextField
         label={t('erasing.field', { word })}

@@ -1,24 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { putOffExport } from '@/application/exportMarks';
 import { useJournal } from '@/application/store';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { Note } from '@/components/common/Note';
 import { Row } from '@/components/common/Stack';
 import { Titles } from '@/components/common/Titles';
 import { exportOverdueSince } from '@/domain/exportReminder';
 import { t } from '@/i18n';
 import { dayAndMonth } from '@/i18n/dates';
 
-import { exportData, type Outcome } from '../dataFlows';
+import { ExportButton } from './ExportButton';
 
 /** Draws nothing until changes have gone a month without an export. */
 export function ExportCard(): ReactElement | null {
   const today = useJournal((state) => state.today);
   const since = useJournal((state) => exportOverdueSince(state.settings, state.today));
-  const [outcome, setOutcome] = useState<Outcome>();
   if (since === undefined) return null;
   return (
     <Card testID="export-card">
@@ -29,15 +27,9 @@ export function ExportCard(): ReactElement | null {
           subtitle={t('exporting.cardBody', { day: dayAndMonth(since, today) })}
         />
       </Row>
-      <Row wrap>
-        <Button
-          kind="secondary"
-          label={t('exporting.button')}
-          onPress={(press) => exportData(press).then(setOutcome)}
-        />
+      <ExportButton kind="secondary" label={t('exporting.button')}>
         <Button kind="plain" label={t('exporting.putOff')} onPress={putOffExport} />
-      </Row>
-      {outcome && <Note {...outcome} />}
+      </ExportButton>
     </Card>
   );
 }

@@ -35,11 +35,18 @@ export function RowGroup({
 
 interface ActionProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabled'> {
   icon: IconName;
+  status?: string;
   note?: string;
   isDestructive?: boolean;
 }
 
-export function ActionRow({ icon, note, isDestructive, ...touchable }: ActionProps): ReactElement {
+export function ActionRow({
+  icon,
+  status,
+  note,
+  isDestructive,
+  ...touchable
+}: ActionProps): ReactElement {
   const styles = useStyles();
   return (
     <View>
@@ -52,6 +59,11 @@ export function ActionRow({ icon, note, isDestructive, ...touchable }: ActionPro
           <Icon name="chevron-forward" size={18} tone="secondary" />
         </Row>
       </Touchable>
+      {status && (
+        <Text variant="caption" style={styles.note}>
+          {status}
+        </Text>
+      )}
       {note && (
         <Text variant="caption" tone="secondary" style={styles.note}>
           {note}

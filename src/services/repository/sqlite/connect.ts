@@ -1,8 +1,9 @@
 import { requireOptionalNativeModule } from 'expo';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { Connection } from './connection';
-import { openFile } from './openFile';
+import { FILE_NAME, openFile } from './openFile';
 
 interface BackupExclusion {
   excludeDirectory(path: string): Promise<void>;
@@ -13,5 +14,9 @@ export async function connect(): Promise<Connection> {
   await requireOptionalNativeModule<BackupExclusion>('BackupExclusion')?.excludeDirectory(
     defaultDatabaseDirectory,
   );
-  return openFile();
+  const connection = await openFile(FILE_NAME);
+  // Before Android 13, SQLite finds no folder for its temporary files.
+  if (Platform.OS === 'android')
+    await connection.execAsync(`PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`);
+  return connection;
 }

@@ -1,4 +1,5 @@
-import { StorageError } from '../errors';
+import { countAside, nameAfter } from '../../journalFile/browserNames';
+import { failAs, StorageError } from '../errors';
 import type { Connection } from './connection';
 import { openFile } from './openFile';
 
@@ -21,15 +22,44 @@ function takeLock(): Promise<boolean> {
   });
 }
 
+// expo-sqlite neither listens for its worker's errors nor gives the worker out, so a script that
+// fails to load would leave every call waiting for good.
+const workerFailure = new Promise<never>((_, reject) => {
+  globalThis.Worker = class extends Worker {
+    constructor(...given: ConstructorParameters<typeof Worker>) {
+      super(...given);
+      this.addEventListener('error', ({ message }) => reject(new Error(message)));
+    }
+  };
+});
+
+// Opening reads nothing from the file yet, so whatever fails here is the worker's start.
+const openInWorker = (): Promise<Connection> =>
+  Promise.race([openFile(nameAfter(countAside())), workerFailure]).catch(failAs('workerFailed'));
+
 /**
  * Only one tab can hold the database file. Asking for a lock first tells a second tab why it cannot,
  * and keeps it from a failed open, which expo-sqlite's worker does not recover from.
  */
-export async function connect(): Promise<Connection> {
+async function lockAndOpen(): Promise<Connection> {
   for (let tries = 0; tries < LOCK_TRIES; tries++) {
     isOwner ||= await takeLock();
-    if (isOwner) return openFile();
+    if (isOwner) return openInWorker();
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
   }
   throw new StorageError('openElsewhere');
+}
+
+let ahead: Promise<Connection> | undefined;
+
+/** Starts the first connection before anything asks for it. That caller also gets its failure. */
+export function connectAhead(): void {
+  ahead = lockAndOpen();
+  ahead.catch(() => undefined);
+}
+
+export function connect(): Promise<Connection> {
+  const connection = ahead ?? lockAndOpen();
+  ahead = undefined;
+  return connection;
 }

@@ -1,0 +1,15 @@
+import { FILE_NAME } from '../repository/sqlite/openFile';
+
+// In a browser, expo-sqlite cannot rename a file. So a damaged one keeps its name, and the journal
+// moves on to the next.
+const KEY = 'journal-files-set-aside';
+
+export const countAside = (): number => Number(localStorage.getItem(KEY));
+
+export function setCountAside(count: number): void {
+  if (count > 0) localStorage.setItem(KEY, String(count));
+  else localStorage.removeItem(KEY);
+}
+
+export const nameAfter = (setAside: number): string =>
+  setAside > 0 ? `${setAside}-${FILE_NAME}` : FILE_NAME;
