@@ -50,6 +50,6 @@ export function SheetHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.md, paddingBottom: space.xs },
+  header: { paddingTop: space.md, paddingBottom: space.sm },
   titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });
