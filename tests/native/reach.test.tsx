@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { LiveText } from '@/components/common/LiveText';
 
 import { control, field, heading, launch, openTab, press, settle, TABLET, type } from './app';
 import { aHabit, dailyLogs } from '../support/records';
@@ -89,6 +90,16 @@ test('a result is announced, since iOS has no live regions', async () => {
   const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   await press('Erase');
   expect(announce.mock.calls).toEqual([[expect.stringMatching(/erased/), { queue: true }]]);
+});
+
+test('a changed line is said once: by its live region on Android, and by the app on iOS', () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  render(<LiveText>Today</LiveText>);
+  screen.rerender(<LiveText>Yesterday</LiveText>);
+  expect(screen.getByText('Yesterday')).toHaveProp('aria-live', 'polite');
+  expect(announce.mock.calls.map(([text]) => text)).toEqual(
+    Platform.OS === 'ios' ? ['Yesterday'] : [],
+  );
 });
 
 test('the view that a swipe covers is never flattened, so the row keeps its parent', async () => {
