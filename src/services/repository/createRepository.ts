@@ -100,7 +100,6 @@ export function createRepository(database: Database): Repository {
     },
 
     stage,
-    compact: () => database.compact().catch(failAs('write')),
     whileClosed: (job) => database.whileClosed(job).catch(failAs('write')),
     onRecordsChanged(listener) {
       onChanged = listener;

@@ -31,7 +31,6 @@ export function createMemoryDatabase(): MemoryDatabase {
       }),
     openStage: clearStage,
     closeStage: clearStage,
-    compact: async () => undefined,
     whileClosed: inTurn,
   };
   return database;

@@ -63,8 +63,6 @@ export interface Repository {
   mergeById(lists: Entries, zone: Zone, onProgress?: OnProgress): Promise<void>;
   /** Makes room for a file beside the journal, in place of any staged before. */
   stage(zone: Zone): Promise<StagedFile>;
-  /** Rewrites the file, so that nothing deleted stays in it. */
-  compact(): Promise<void>;
   whileClosed: Database['whileClosed'];
   /** Sets the one listener to stored changes. Settings, drafts and replacing everything do not count. */
   onRecordsChanged(listener: () => void): void;
@@ -126,8 +124,8 @@ export interface Tables extends Reader {
   dayCounts(): Promise<CountsByHabit>;
   /** Brings the day counts in line with the logs, around the logs given or everywhere. */
   recount(around: readonly RowOf['habitLogs'][] | 'everything'): Promise<void>;
-  /** Whether the database itself finds nothing wrong with a table and its indexes. */
-  isSound(table: TableName): Promise<boolean>;
+  /** Whether the database itself finds nothing wrong with one table and its indexes, or with any. */
+  isSound(table?: TableName): Promise<boolean>;
 }
 
 export interface Database {
@@ -137,7 +135,6 @@ export interface Database {
   /** Both drop whatever was staged. */
   openStage(): Promise<void>;
   closeStage(): Promise<void>;
-  compact(): Promise<void>;
   /** Closes the file for `job`. The next call opens it again. */
   whileClosed(job: () => Promise<void>): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { previewBackup } from '@/application/restore';
+import { UTC } from '@/domain/datetime';
 import { services } from '@/services';
 import { StorageError } from '@/services/repository/errors';
 
@@ -118,6 +119,16 @@ test('with any one byte changed, the export imports and says if records are miss
         expect(result[list].length).toBe(rows.length);
   }
   expect(reported).toBeGreaterThan(15);
+});
+
+test('a journal with damage that the preview does not reach takes no import', async () => {
+  const bytes = Buffer.from(soundFile);
+  wipePageWith('Book the dentist')(bytes);
+  const staged = await repositoryOn(sqliteConnection(bytes)).stage(UTC);
+  await staged.add({ values: [aValue()] });
+  await staged.plan();
+  await expect(staged.merge('usual')).rejects.toMatchObject({ failure: 'damaged' });
+  await expect(staged.replace(journal.settings)).rejects.toMatchObject({ failure: 'damaged' });
 });
 
 test('long texts from the first release leave in small pieces, and import', async () => {

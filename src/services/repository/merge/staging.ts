@@ -43,13 +43,22 @@ export function createStaging(
 
   return async (zone) => {
     let planned: { plan: MergePlan; revision: number } | undefined;
+    let isSound = false;
     const ifStaged =
       (run: Database['read']): Database['read'] =>
       (job) =>
         run((tables) =>
           current === staged ? job(tables) : Promise.reject(new StorageError('write')),
         );
-    const [read, write] = [ifStaged(journal.read), ifStaged(journal.write)];
+    const read = ifStaged(journal.read);
+    const write: Database['write'] = (job) =>
+      ifStaged(journal.write)((tables) => refuseDamage(tables).then(() => job(tables)));
+
+    /** An import leaves in place what agrees with the file, so it would not cure damage. */
+    async function refuseDamage(tables: Tables): Promise<void> {
+      isSound ||= await tables.isSound();
+      if (!isSound) throw new StorageError('damaged');
+    }
 
     async function freshPlan(tables: Tables, onProgress?: OnProgress): Promise<MergePlan> {
       const revision = journal.revision();
@@ -61,7 +70,12 @@ export function createStaging(
     const staged: StagedFile = {
       add: (batch) => read(({ stage }) => addBatch(stage, batch)),
       firstRepeatedId: () => read(({ stage }) => firstRepeatedId(stage)),
-      plan: (onProgress) => read((tables) => freshPlan(tables, onProgress)),
+      async plan(onProgress) {
+        const plan = await read((tables) => freshPlan(tables, onProgress));
+        // The check runs while the user reads the preview. If it fails, the write repeats and reports it.
+        read(refuseDamage).catch(() => undefined);
+        return plan;
+      },
       merge: (answer, onProgress) =>
         write(async (tables) =>
           applyMerge(tables, await freshPlan(tables), answer, onProgress),

@@ -43,7 +43,6 @@ export function createSqliteDatabase(connect: () => Promise<Connection>): Databa
       ),
     openStage: () => withConnection(openStage),
     closeStage: () => withConnection(closeStage),
-    compact: () => withConnection((connection) => connection.execAsync('VACUUM')),
     whileClosed: (job) =>
       inTurn(async () => {
         await opened?.closeAsync().catch(() => undefined);

@@ -35,7 +35,7 @@ export function sqliteTables(connection: Connection): Tables {
 
     async isSound(table) {
       const report = await connection.getFirstAsync<{ integrity_check: string }>(
-        `PRAGMA main.integrity_check("${table}")`,
+        `PRAGMA main.integrity_check${table ? `("${table}")` : ''}`,
         [],
       );
       return report?.integrity_check === 'ok';
