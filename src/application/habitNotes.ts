@@ -45,6 +45,7 @@ export function offerNotesBack(cleared: NoteText[]): void {
   const notes = cleared.map(asNewNote);
   showToast({
     message: t('dayNotes.removed'),
+    about: notes.map(({ habitId }) => habitId),
     actions: [{ label: t('common.undo'), run: () => Promise.all(notes.map(keepNote)) }],
   });
 }

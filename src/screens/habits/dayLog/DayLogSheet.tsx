@@ -50,7 +50,8 @@ function DayLogSheet({ opened, firstShown, onClose }: Props): ReactElement {
         <Note text={t('log.archived')} />
       ) : (
         <>
-          <AddAmount key={day} habit={habit} history={history} day={day} />
+          {/* After flying west, a note can open a day that has not come yet. */}
+          {day <= today && <AddAmount key={day} habit={habit} history={history} day={day} />}
           <RestDaySwitch habit={habit} history={history} day={day} />
         </>
       )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
+import { LiveText } from '@/components/common/LiveText';
 import { Column, Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { EARLIEST_DAY, type Day } from '@/domain/calendar';
 import { t } from '@/i18n';
 import { dayHeading } from '@/i18n/dates';
@@ -24,9 +24,9 @@ export function DayStepper({ day, today, onStep }: Props): ReactElement {
         onPress={() => onStep(-1)}
       />
       <Column grow>
-        <Text variant="label" centered aria-live="polite">
+        <LiveText variant="label" centered>
           {dayHeading(day, today)}
-        </Text>
+        </LiveText>
       </Column>
       <IconButton
         repeats

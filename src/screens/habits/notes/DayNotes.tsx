@@ -1,5 +1,4 @@
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { asNewNote, keepNote, offerNotesBack } from '@/application/habitNotes';
 import { useRecordId } from '@/application/ids';
@@ -11,6 +10,9 @@ import { noteProblem, type NoteText } from '@/domain/habits/notes';
 import { isBlank } from '@/domain/text';
 import { t } from '@/i18n';
 import { problemText } from '@/i18n/problems';
+import { useTextScale } from '@/theme/textScale';
+
+const NOTE_HEIGHT = 72;
 
 export interface NotesHandle {
   /** Calls `leave` once what was typed is stored, or the user has agreed to lose it. */
@@ -41,6 +43,7 @@ interface Props {
 
 /** One day's note, stored as it is typed. There is no Save to forget. */
 export function DayNotes({ habitId, day, ref }: Props): ReactElement {
+  const height = NOTE_HEIGHT * useTextScale();
   const stored = useNotesOn(habitId, day);
   const blank = { id: useRecordId(undefined), habitId, date: toIsoDate(day), text: '' };
   const [editing, setEditing] = useState<Editing>();
@@ -71,7 +74,8 @@ export function DayNotes({ habitId, day, ref }: Props): ReactElement {
             label={place === 0 ? t('dayNotes.field') : t('dayNotes.numbered', { place: place + 1 })}
             placeholder={t('dayNotes.placeholder')}
             readOnly={!stored && !editing}
-            style={styles.note}
+            // It grows only once typed in, so that stepping through days moves no button.
+            style={{ minHeight: height, maxHeight: editing ? undefined : height }}
             value={note.text}
             error={problem && problemText(problem)}
             onChange={(text) => change(note, text)}
@@ -81,5 +85,3 @@ export function DayNotes({ habitId, day, ref }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ note: { minHeight: 72 } });
