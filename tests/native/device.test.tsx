@@ -6,6 +6,7 @@ import { Picker } from '@/components/forms/Picker';
 import { deviceHaptics } from '@/services/haptics/deviceHaptics';
 
 import { stub } from './nativeModules';
+import { startOnStandIns } from '../support/standIns';
 
 test('haptics ask for a light tick and a success, and a missing motor is no error', () => {
   const impact = stub('ExpoHaptics', 'impactAsync').mockRejectedValue(new Error('no vibrator'));
@@ -20,7 +21,7 @@ const pickInstant = {
   async ios(timestamp) {
     const picker = screen.getByLabelText('When');
     fireEvent(picker, 'change', { nativeEvent: { timestamp } });
-    return { value: picker.props.date, timeZoneName: picker.props.timeZoneName };
+    return { ...picker.props, value: picker.props.date };
   },
   async android(timestamp, mode) {
     const { open } = TurboModuleRegistry.getEnforcing('RNCDatePicker');
@@ -36,10 +37,40 @@ test.each([
 ])(
   'the %s picker carries wall-clock digits through UTC',
   async (mode, value, shown, picked, result) => {
+    await startOnStandIns();
     const onChange = jest.fn();
     render(<Picker label="When" mode={mode} value={value} onChange={onChange} />);
     const opened = await pickInstant(Date.parse(picked), mode);
     expect(opened).toMatchObject({ value: Date.parse(shown), timeZoneName: 'UTC' });
     expect(onChange.mock.calls).toEqual([[result]]);
+  },
+);
+
+test.each([
+  ['time', '19:05', 'sun', { ios: { locale: undefined }, android: { is24Hour: false } }, '7:05 PM'],
+  [
+    'date',
+    '2026-01-06',
+    'sun',
+    { ios: { locale: 'en_US@fw=sun' }, android: { firstDayOfWeek: 0 } },
+    'Jan 6',
+  ],
+  [
+    'date',
+    '2026-01-06',
+    'mon',
+    { ios: { locale: 'en_US@fw=mon' }, android: { firstDayOfWeek: 1 } },
+    'Jan 6',
+  ],
+])(
+  'on a US device the %s picker at %s follows its conventions, with weeks from %s',
+  async (mode, value, weekStart, options, shown) => {
+    const { clock } = await startOnStandIns({ journal: { settings: { weekStart } } });
+    clock.conventions = { uses24Hours: false, isMonthFirst: true, weekStart: 'sun' };
+    render(<Picker label="When" mode={mode} value={value} onChange={jest.fn()} />);
+    // iOS words the value itself.
+    if (Platform.OS === 'android')
+      expect(screen.getByText(shown, { exact: false })).toBeOnTheScreen();
+    expect(await pickInstant(0, mode)).toMatchObject(options[Platform.OS]);
   },
 );

@@ -8,7 +8,8 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Titles } from '@/components/common/Titles';
-import { completionRate, statusOf } from '@/domain/habits/figures';
+import { completionRate } from '@/domain/habits/figures';
+import { currentStreak } from '@/domain/habits/streaks';
 import type { Habit } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { inLine, spoken } from '@/i18n/phrases';
@@ -19,12 +20,11 @@ import { goalText, lengthText } from '@/screens/habits/wording';
 function LinkedHabit({ habit }: { habit: Habit }): ReactElement {
   const history = useHistory(habit);
   const rate = completionRate(history);
-  const weekStart = useJournal((state) => state.settings.weekStart);
-  const goal = goalText(habit, weekStart);
+  const goal = goalText(habit, history.weekStart);
   const figures = habit.archived
     ? [t('values.habitArchived')]
     : [
-        t('values.habitStreak', { length: lengthText(habit.period, statusOf(history).streak) }),
+        t('values.habitStreak', { length: lengthText(habit.period, currentStreak(history)) }),
         rate && t('values.habitRate', { percent: rate.percent }),
       ];
   return (
