@@ -31,7 +31,6 @@ interface Props extends SheetTitles {
   footer?: ReactNode;
   /** The footer has its own way out, so the title needs no close button. */
   hasCancel?: boolean;
-  hasFields?: boolean;
   children?: ReactNode;
 }
 
