@@ -46,7 +46,7 @@ export const TEXT_FIELDS = [
   'elements',
   'triggers',
 ] as const;
-export type TextField = (typeof TEXT_FIELDS)[number];
+type TextField = (typeof TEXT_FIELDS)[number];
 
 export interface OverwrittenText {
   list: CountedList;

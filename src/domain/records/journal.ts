@@ -15,7 +15,7 @@ import type {
   Value,
 } from './types';
 
-export interface RecordOf {
+interface RecordOf {
   values: Value;
   alignmentRatings: AlignmentRating;
   tasks: Task;

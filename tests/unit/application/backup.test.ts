@@ -12,7 +12,7 @@ import { saveValue } from '@/application/values';
 import { anyJournal } from '../../support/arbitraries';
 import { exported, fileOf, merge, restore } from '../../support/backups';
 import { lastToast, statusNow } from '../../support/observe';
-import { aBackup, aDream, aHabit, aJournal, aValue, dailyLogs } from '../../support/records';
+import { aBackup, aDream, aHabit, aValue, dailyLogs } from '../../support/records';
 import { startOnStandIns } from '../../support/standIns';
 
 test('any journal survives export, erase and import, and the intro stays away', () =>
