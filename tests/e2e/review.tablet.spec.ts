@@ -79,7 +79,8 @@ test('a year, a month and a week each have their figures, beside the span before
   for (const { x, y, width, height } of cells)
     await page.mouse.click(x + width / 2, y + height / 2);
   await expect(reviewRow(page, read)).toContainText('5 of 5 days');
-  await expect(tiles(page).first()).toHaveText(/^89%/);
+  await expect(tiles(page).first()).toHaveText(/^89%.*100% the week before$/);
+  expect((await named(page, 'button', 'Read, Monday 1 June').boundingBox()).y).toBe(cells[0].y);
 });
 
 test('the review draws the rows near its view, and keeps its place', async ({ page }) => {

@@ -9,7 +9,7 @@ import { Hatch } from './Hatch';
 import { roundedBoxes, type Box } from './shapes';
 
 const FILLED = ['outside', 'none', ...LOGGED_SHADES] as const;
-const OPACITY = { outside: 0.35, none: 1, little: 0.3, most: 0.48, full: 1 } as const;
+const OPACITY = { outside: 0.3, none: 0.75, little: 0.3, most: 0.48, full: 1 } as const;
 
 export const cornerOf = ({ width }: Box): number => Math.min(5, width / 4);
 

@@ -7,7 +7,7 @@ import { usePalette } from '@/theme/theme';
 import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 import { BAR_CORNER, barColumns, BarPlot, type BarPlotProps } from './BarPlot';
 import { Hatch } from './Hatch';
-import { roundedBox, roundedBoxes, type Box } from './shapes';
+import { polyline, roundedBox, roundedBoxes, type Box } from './shapes';
 
 interface ShareBar {
   /** Absent when there was nothing to do, which leaves the column blank. */
@@ -43,12 +43,20 @@ export function ShareBars({ bars, color, ...plot }: Props): ReactElement {
   const tracks = boxesUpTo(({ percent }) => (percent === undefined ? undefined : 100));
   const rests = boxesUpTo((bar) => (bar.percent === undefined && bar.hasRest ? 100 : undefined));
   const fills = boxesUpTo(({ percent }) => percent).map((box) => roundedBox(box, BAR_CORNER));
-  const marks = boxesUpTo(({ mark }) => mark).map(({ x, y, width }) => ({
-    x: x - MARK_OVERHANG,
-    y: y - MARK_THICKNESS / 2,
-    width: width + 2 * MARK_OVERHANG,
-    height: MARK_THICKNESS,
-  }));
+  const linesAt = (percentOf: (bar: ShareBar) => number | undefined, overhang: number): string =>
+    boxesUpTo(percentOf)
+      .map(({ x, y, width }) =>
+        polyline([
+          { x: x - overhang, y },
+          { x: x + width + overhang, y },
+        ]),
+      )
+      .join('');
+  const marks = linesAt(({ mark }) => mark, MARK_OVERHANG);
+  const marksOnBars = linesAt(
+    ({ mark = 100, percent = 0 }) => (mark < percent ? mark : undefined),
+    0,
+  );
 
   const figures = bars.map(
     ({ percent }, place) =>
@@ -67,7 +75,9 @@ export function ShareBars({ bars, color, ...plot }: Props): ReactElement {
       <Path d={roundedBoxes(tracks, BAR_CORNER)} fill={colors.track} />
       <Path d={fills.join('')} fill={color} />
       <Hatch boxes={rests} />
-      <Path d={roundedBoxes(marks, 1)} fill={colors.text} />
+      <Path d={marks} stroke={colors.text} strokeWidth={MARK_THICKNESS} />
+      {/* A dark mark would be lost on a dark bar. */}
+      <Path d={marksOnBars} stroke={colors.onGradient} strokeWidth={MARK_THICKNESS} />
     </BarPlot>
   );
 }

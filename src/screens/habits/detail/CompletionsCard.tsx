@@ -4,7 +4,7 @@ import { BarChart, barsThatFit } from '@/components/charts/BarChart';
 import { ChartCard, useChartWidth } from '@/components/charts/ChartCard';
 import { ShareBars } from '@/components/charts/ShareBars';
 import { usePaging } from '@/components/charts/usePaging';
-import { Text } from '@/components/common/Text';
+import { LiveText } from '@/components/common/LiveText';
 import { Segments } from '@/components/forms/Segments';
 import { useTextRoom } from '@/components/layout/pane';
 import { sequence, type Day } from '@/domain/calendar';
@@ -86,14 +86,14 @@ export function CompletionsCard({ history, color }: CardProps): ReactElement {
       paging={paging}
     >
       {isGrouped ? shareChart() : countChart()}
-      <Text variant="caption" tone="secondary" aria-live="polite">
+      <LiveText variant="caption" tone="secondary">
         {t('common.named', {
           label: barName(rangeOf(scale, read), grouping, today),
           value: isGrouped
             ? groupedReading(groupedBar(history, rangeOf(scale, read)))
             : periodReading(periodBar(history, read)),
         })}
-      </Text>
+      </LiveText>
     </ChartCard>
   );
 }

@@ -94,7 +94,7 @@ export function Review(): ReactElement {
       keyExtractor={(item) => (item === HEADINGS ? item : `habit ${item.id}`)}
       stickyHeaderIndices={STICKY_HEADINGS}
       initialNumToRender={2 + Math.floor(Math.max(0, height - heightAbove) / rowHeight)}
-      windowSize={3}
+      windowSize={2}
       ListHeaderComponent={<SpanSummary histories={histories} span={span} index={paging.last} />}
       renderItem={({ item }) =>
         item === HEADINGS ? (

@@ -38,6 +38,7 @@ export const SpanSummary = memo(function SpanSummary({
         range={range}
         before={before}
         when={whenText(span, before, today)}
+        isSteady={span === 'week'}
       />
       {span === 'year' && (
         <CardPair>

@@ -21,6 +21,8 @@ interface Props {
   before: DayRange;
   /** The words for `before`. */
   when: string;
+  /** No tick may wrap a line differently, which would move the grid under the finger. */
+  isSteady: boolean;
 }
 
 function Line({ text, most }: { text: string; most?: number }): ReactElement {
@@ -31,7 +33,7 @@ function Line({ text, most }: { text: string; most?: number }): ReactElement {
   );
 }
 
-export function SpanTiles({ histories, range, before, when }: Props): ReactElement {
+export function SpanTiles({ histories, range, before, when, isSteady }: Props): ReactElement {
   const isWide = useIsWide();
   const share = targetsMet(histories, range);
   const run = longestRun(histories, range);
@@ -52,7 +54,7 @@ export function SpanTiles({ histories, range, before, when }: Props): ReactEleme
         {shareBefore && (
           <Line
             text={
-              share
+              share && !isSteady
                 ? shareAgainst(share.percent, shareBefore.percent, when)
                 : then(percentText(shareBefore.percent))
             }
@@ -74,10 +76,10 @@ export function SpanTiles({ histories, range, before, when }: Props): ReactEleme
         caption={t('overview.longestRun')}
       >
         <Line
-          most={2}
+          most={isSteady ? 1 : 2}
           text={
             runWords
-              ? t(isWide ? 'overview.runOf' : 'overview.runOfShort', runWords)
+              ? t(isWide && !isSteady ? 'overview.runOf' : 'overview.runOfShort', runWords)
               : t('overview.noRun')
           }
         />

@@ -54,7 +54,7 @@ export const WeekCell = memo(function WeekCell({
           styles.mark,
           isOff && styles.off,
           shade === 'outside' && day < today && styles.unstarted,
-          day === today && count === 0 && styles.today,
+          day === today && shade === 'none' && styles.today,
           isFull && { backgroundColor: color },
           isPart && { borderWidth: 2, borderColor: color },
         ]}

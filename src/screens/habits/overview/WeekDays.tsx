@@ -9,7 +9,10 @@ import { useGridLayout } from './useGridLayout';
 export function WeekDays({ children }: { children: ReactNode }): ReactElement {
   const { isWide, daysWidth } = useGridLayout('week');
   return (
-    <Row gap="none" style={{ width: daysWidth, marginRight: isWide ? space.sm : 0 }}>
+    <Row
+      gap="none"
+      style={{ alignItems: 'flex-start', width: daysWidth, marginRight: isWide ? space.sm : 0 }}
+    >
       {children}
     </Row>
   );
