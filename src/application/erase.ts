@@ -4,11 +4,12 @@ import { services } from '@/services';
 import { freshSettings } from './locale';
 import { rewriteJournal } from './rewrite';
 import { resumeJournal } from './startup';
+import { isJournalSound } from './storageTrouble';
 
-/** Deleting the file, where deleting its rows would not, also works when it is damaged or storage is full. */
+/** Goes round the repository, whose own deleting needs a sound file and free space. */
 async function startEmpty(): Promise<void> {
   const { repository, journalFile } = services;
-  await repository.whileClosed(journalFile.deleteAll);
+  await repository.whileClosed(() => journalFile.deleteAll({ isSound: isJournalSound() }));
   const settings = { ...freshSettings(), onboarded: true };
   // The records are gone by now, and must leave the screen even if the settings cannot be written.
   await repository.replaceAll({ ...emptyLists(), settings }).catch(() => undefined);

@@ -30,7 +30,7 @@ export const data = {
     },
     full: {
       title: 'Storage is full',
-      body: 'Your journal is unchanged, but needs some free space to open. Free some, then try again.',
+      body: 'Your journal needs some free space to open. Free some, then try again.',
     },
     open: { title: "Couldn't open your journal", body: 'Nothing has been changed or deleted.' },
     openElsewhere: {

@@ -1,7 +1,6 @@
 import { restoreBackup, restoreBesideDamage } from '@/application/recovery';
 import { checkBackup, mergeJournal, previewBackup } from '@/application/restore';
-import { explainFailure, markDamaged } from '@/application/storageTrouble';
-import { useJournal } from '@/application/store';
+import { explainFailure, isJournalSound, markDamaged } from '@/application/storageTrouble';
 import { COUNTED_LISTS } from '@/domain/backup/facts';
 import { BackupError } from '@/domain/backup/format';
 import type { OnProgress } from '@/domain/progress';
@@ -41,11 +40,6 @@ function step<Result>(
   });
 }
 
-function isUnusable(): boolean {
-  const { isDamaged, isLoaded } = useJournal.getState();
-  return isDamaged || !isLoaded;
-}
-
 async function offerRestoreBesideDamage(file: PickedFile, report: Report): Promise<void> {
   const contents = await step('checking', (onProgress) => checkBackup(file, onProgress));
   if (!contents) return;
@@ -63,13 +57,13 @@ async function offerRestoreBesideDamage(file: PickedFile, report: Report): Promi
 }
 
 async function offerBackup(file: PickedFile, report: Report): Promise<void> {
-  const preview = isUnusable()
+  const preview = !isJournalSound()
     ? undefined
     : await step('checking', (onProgress) => previewBackup(file, onProgress)).catch((error) => {
         if (!(error instanceof StorageError && isDamage(error))) throw error;
         markDamaged();
       });
-  if (!preview) return isUnusable() ? offerRestoreBesideDamage(file, report) : undefined;
+  if (!preview) return !isJournalSound() ? offerRestoreBesideDamage(file, report) : undefined;
 
   async function write(
     kind: 'restore' | 'replace' | 'merge',
@@ -77,7 +71,7 @@ async function offerBackup(file: PickedFile, report: Report): Promise<void> {
   ): Promise<boolean> {
     if (await step('working', work)) report({ kind: 'done', text: t(`importing.done.${kind}`) });
     // A write reaches parts of the database that the preview did not.
-    else if (isUnusable())
+    else if (!isJournalSound())
       await offerRestoreBesideDamage(file, report).catch((error) => report(failure(error)));
     else return false;
     return true;
@@ -106,7 +100,7 @@ export async function importData(report: Report = showImportOutcome): Promise<vo
   try {
     const file = await runJob(t('importing.checking'), () => services.files.pickFile());
     if (!file) return;
-    if (isUnusable() || !(await moveIn(file, report))) await offerBackup(file, report);
+    if (!isJournalSound() || !(await moveIn(file, report))) await offerBackup(file, report);
   } catch (error) {
     report(failure(error as Error));
   }

@@ -6,10 +6,7 @@ const KEY = 'journal-files-set-aside';
 
 export const countAside = (): number => Number(localStorage.getItem(KEY));
 
-export function setCountAside(count: number): void {
-  if (count > 0) localStorage.setItem(KEY, String(count));
-  else localStorage.removeItem(KEY);
-}
+export const setCountAside = (count: number): void => localStorage.setItem(KEY, String(count));
 
 export const nameAfter = (setAside: number): string =>
   setAside > 0 ? `${setAside}-${FILE_NAME}` : FILE_NAME;

@@ -4,6 +4,6 @@ export interface JournalFile {
   setAside(): Promise<void>;
   /** Undoes the last `setAside`, deleting the file that was started since. */
   putBack(): Promise<void>;
-  /** Deletes the file and all that were set aside. Needs no free space. */
-  deleteAll(): Promise<void>;
+  /** Leaves no record in this file or any set aside, and needs no free space. A sound file may be reused. */
+  deleteAll(file: { isSound: boolean }): Promise<void>;
 }

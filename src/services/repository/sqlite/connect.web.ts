@@ -33,9 +33,17 @@ const workerFailure = new Promise<never>((_, reject) => {
   };
 });
 
+// In a private window, a write past the quota comes up short where it would otherwise throw. Nothing
+// else makes this build of SQLite report an I/O error.
+function rethrow(error: Error): never {
+  throw error.message.includes('disk I/O error') ? new StorageError('full', error) : error;
+}
+
 // Opening reads nothing from the file yet, so whatever fails here is the worker's start.
 const openInWorker = (): Promise<Connection> =>
-  Promise.race([openFile(nameAfter(countAside())), workerFailure]).catch(failAs('workerFailed'));
+  Promise.race([openFile(nameAfter(countAside()), rethrow), workerFailure]).catch(
+    failAs('workerFailed'),
+  );
 
 /**
  * Only one tab can hold the database file. Asking for a lock first tells a second tab why it cannot,

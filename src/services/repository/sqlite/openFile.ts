@@ -7,7 +7,11 @@ export const FILE_NAME = 'journal.db';
 /** SQLite keeps a second file during a write. Left behind, it would be played into the wrong database. */
 export const withRollbackFile = (name: string): string[] => [name, `${name}-journal`];
 
-export async function openFile(name: string): Promise<Connection> {
+/** `rethrow` can put a platform's errors into plainer words. */
+export async function openFile(
+  name: string,
+  rethrow?: (error: Error) => never,
+): Promise<Connection> {
   // On Android, handles that share a connection can close each other.
   const database = await openDatabaseAsync(name, { useNewConnection: true });
 
@@ -20,14 +24,14 @@ export async function openFile(name: string): Promise<Connection> {
   ): Promise<Result> {
     const statement = await database.prepareAsync(sql);
     try {
-      return await take(await statement.executeAsync<Row>(parameters));
+      return await take(await statement.executeAsync<Row>(parameters).catch(rethrow));
     } finally {
       await statement.finalizeAsync().catch(() => undefined);
     }
   }
 
   return {
-    execAsync: (sql) => database.execAsync(sql),
+    execAsync: (sql) => database.execAsync(sql).catch(rethrow),
     runAsync: (sql, parameters) => execute(sql, parameters, async () => undefined),
     getFirstAsync: <Row>(sql: string, parameters: SqlParameter[]) =>
       execute<Row, Row | null>(sql, parameters, (result) => result.getFirstAsync()),
