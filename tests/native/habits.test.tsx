@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import * as figures from '@/domain/habits/figures';
+import * as wording from '@/screens/habits/wording';
 
 import { control, field, heading, launch, openTab, press, settle, type } from './app';
 import { aHabit, dailyLogs } from '../support/records';
@@ -58,10 +58,10 @@ test('a chip speaks its state, and a milestone is felt, drawn and announced', as
 
 test('a tap redraws its own chip and no other', async () => {
   await launch({ journal });
-  // Each chip works out its status once for each time that its inputs change.
-  const statusOf = jest.spyOn(figures, 'statusOf');
+  // Each chip words its label once for each time that its inputs change.
+  const habitSpoken = jest.spyOn(wording, 'habitSpoken');
   await press(/^Run/);
-  expect(statusOf.mock.calls.map(([history]) => history.period)).toEqual(['weekly']);
+  expect(habitSpoken.mock.calls.map(([habit]) => habit.name)).toEqual(['Run']);
 });
 
 test('plurals are right without Intl.PluralRules', async () => {

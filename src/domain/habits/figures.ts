@@ -41,6 +41,9 @@ export interface CompletionRate {
   percent: number;
 }
 
+export const rateOf = (met: number, of: number): CompletionRate | null =>
+  of === 0 ? null : { met, of, percent: wholePercent(met, of) };
+
 /** Met ÷ (met + missed) over these periods; `null` when there is none to judge. */
 export function rateOver(history: History, first: number, last: number): CompletionRate | null {
   const { scale, startDay, firstPeriod, currentPeriod, verdictOf } = history;
@@ -53,8 +56,7 @@ export function rateOver(history: History, first: number, last: number): Complet
     if (verdict === 'met') met++;
     else if (verdict === 'missed' && index >= firstWhole) missed++;
   }
-  const of = met + missed;
-  return of === 0 ? null : { met, of, percent: wholePercent(met, of) };
+  return rateOf(met, met + missed);
 }
 
 /** Over the periods that ended in the last 30 days. */

@@ -24,7 +24,7 @@ export function WeekdaysField({
   const styles = useStyles();
   const { weekStart } = useViewpoint();
   // Seven in a row, or else four and three.
-  const flexBasis = useTextRoom() >= 7 * TOUCH_TARGET ? '13%' : '22%';
+  const flexBasis = useTextRoom() >= 7 * TOUCH_TARGET ? '14.2%' : '24.9%';
   const label = t('habitEditor.weekdays');
   return (
     <FieldFrame label={label} error={error} attention={attention}>
