@@ -23,7 +23,7 @@ let routesOpened = 0;
  * Puts `routes` on top of a tab's Home, or of its overview if that was opened. Screens that are
  * already in place stay mounted, and any that goes gets the chance to ask about unsaved changes.
  */
-export function setStack(stack: NavigationState, routes: PaneRoute[]): void {
+function setStack(stack: NavigationState, routes: PaneRoute[]): void {
   const overview = routes[0]?.name === 'Overview' ? undefined : overviewIn(stack);
   const wanted = [HOME, ...(overview ? [overview] : []), ...routes].map((route, place) => {
     const { key, name, params } = stack.routes[place] ?? {};

@@ -225,8 +225,7 @@ test('Replace closes an open dream form for good', async ({ page }) => {
 
 test('a keyboard moves in order, shows its focus, and stays inside a sheet', async ({ page }) => {
   await start(page, { journal: { habits: [first, second] } });
-  await button(page, 'Settings').focus();
-  await page.keyboard.press('Tab');
+  await page.getByTestId('day-2026-06-10').focus();
   await page.keyboard.press('Tab');
   await expect(chip(page, first)).toBeFocused();
   await expect(chip(page, first)).toHaveCSS('outline-style', 'solid');

@@ -1,7 +1,5 @@
-import { useIsFocused, useNavigation, type NavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-
-import { setStack } from '@/navigation/actions';
 
 interface Props<Item> {
   /** `undefined` while it loads, `null` when there is no such record. */
@@ -9,14 +7,14 @@ interface Props<Item> {
   children(record: Item): ReactNode;
 }
 
-/** A route to a record that is gone, by deletion or a stale link, leads to the list. */
+/** A route to a record that is gone, by deletion or a stale link, closes itself. */
 export function IfPresent<Item>({ record, children }: Props<Item>): ReactNode {
   const navigation = useNavigation();
   const mustLeave = useIsFocused() && record === null;
   useEffect(() => {
     if (!mustLeave) return;
     // On a cold start the navigator is not listening until this render has settled.
-    const timer = setTimeout(() => setStack(navigation.getState() as NavigationState, []));
+    const timer = setTimeout(() => navigation.goBack());
     return () => clearTimeout(timer);
   }, [mustLeave, navigation]);
   return record ? children(record) : null;
