@@ -17,7 +17,8 @@ const WEEKDAY_OF_DAY_ZERO = 4;
 
 /** `month` counts from 0 and may overflow into other years. */
 export function dayFromParts(year: number, month: number, dayOfMonth: number): Day {
-  return Date.UTC(year, month, dayOfMonth) / MS_PER_DAY;
+  // Already whole, but V8 keeps a quotient as a float, which slows every walk over days.
+  return Math.floor(Date.UTC(year, month, dayOfMonth) / MS_PER_DAY);
 }
 
 export const EARLIEST_DAY: Day = dayFromParts(FIRST_YEAR, 0, 1);
