@@ -1,0 +1,21 @@
+import { expect, test } from '@jest/globals';
+import { requireNativeModule } from 'expo-modules-core';
+
+import { createDeviceClock } from '@/services/clock/deviceClock';
+
+test.each([
+  ['en', 'US', false, 1, { uses24Hours: false, isMonthFirst: true, weekStart: 'sun' }],
+  ['en', 'US', true, 2, { uses24Hours: true, isMonthFirst: true, weekStart: 'mon' }],
+  ['en', 'AU', false, 2, { uses24Hours: false, isMonthFirst: false, weekStart: 'mon' }],
+  ['ar', 'EG', false, 7, { uses24Hours: false, isMonthFirst: false, weekStart: 'sun' }],
+  ['de', null, true, 2, { uses24Hours: true, isMonthFirst: false, weekStart: 'mon' }],
+])(
+  'a device set to %s, %s, 24 hours %s and weekday %i',
+  (languageCode, regionCode, uses24hourClock, firstWeekday, expected) => {
+    Object.assign(requireNativeModule('ExpoLocalization'), {
+      getLocales: () => [{ languageCode, regionCode }],
+      getCalendars: () => [{ uses24hourClock, firstWeekday }],
+    });
+    expect(createDeviceClock().conventions).toEqual(expected);
+  },
+);
