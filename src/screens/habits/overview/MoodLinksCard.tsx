@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDailyMoods } from '@/application/queries/dailyMoods';
-import { useViewpoint } from '@/application/selectors';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Button } from '@/components/common/Button';
 import { ProgressRing } from '@/components/common/ProgressRing';
@@ -15,6 +13,7 @@ import type { Habit } from '@/domain/records/types';
 import {
   LEAST_DAYS_PER_SIDE,
   moodComparisons,
+  type DailyMoods,
   type MoodComparison,
 } from '@/domain/review/moodLink';
 import { t } from '@/i18n';
@@ -46,12 +45,13 @@ function LinkRow({ habit, link }: { habit: Habit; link: MoodComparison }): React
 
 interface Props {
   histories: readonly HabitHistory[];
+  /** Absent until they are read. */
+  moods: DailyMoods | undefined;
 }
 
 /** The habits whose days clearly differ in mood, the widest difference first. */
-export function MoodLinksCard({ histories }: Props): ReactElement {
+export function MoodLinksCard({ histories, moods }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const moods = useDailyMoods(useViewpoint().today);
   const comparisons = moodComparisons(histories, moods ?? []);
   const clear = comparisons.filter(({ kind }) => kind === 'clear');
   const toggle = clear.length > SHOWN_AT_FIRST && (

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { activeHistories } from '@/application/activeHistories';
+import { useDailyMoods } from '@/application/queries/dailyMoods';
 import { useViewpoint } from '@/application/selectors';
 import { useJournal } from '@/application/store';
 import { usePaging } from '@/components/charts/usePaging';
@@ -44,6 +45,8 @@ export function Review(): ReactElement {
   // Deferred, so that figures over every habit never hold up a tick.
   const histories = useDeferredValue(useJournal(activeHistories));
   const { today, weekStart } = useViewpoint();
+  // Read for any span, so that the Year opens whole and its strips do not jump.
+  const moods = useDailyMoods(today);
   const { gutters } = useGridLayout(span);
   const { height } = useWindowDimensions();
   const isSwitchInHeader = useTextRoom() >= SWITCH_IN_HEADER_FROM_ROOM;
@@ -94,8 +97,10 @@ export function Review(): ReactElement {
       keyExtractor={(item) => (item === HEADINGS ? item : `habit ${item.id}`)}
       stickyHeaderIndices={STICKY_HEADINGS}
       initialNumToRender={2 + Math.floor(Math.max(0, height - heightAbove) / rowHeight)}
-      windowSize={2}
-      ListHeaderComponent={<SpanSummary histories={histories} span={span} index={paging.last} />}
+      windowSize={3}
+      ListHeaderComponent={
+        <SpanSummary histories={histories} moods={moods} span={span} index={paging.last} />
+      }
       renderItem={({ item }) =>
         item === HEADINGS ? (
           <GridTop>
@@ -110,7 +115,7 @@ export function Review(): ReactElement {
       ListFooterComponent={
         <Column gap="snug">
           <GridBottom span={span} />
-          {span === 'month' && <MoodLinksCard histories={histories} />}
+          {span === 'month' && <MoodLinksCard histories={histories} moods={moods} />}
         </Column>
       }
     />

@@ -6,6 +6,7 @@ import { CardPair } from '@/components/charts/CardPair';
 import { Column } from '@/components/common/Stack';
 import type { HabitHistory } from '@/domain/habits/habitHistory';
 import { rangeOf } from '@/domain/periods';
+import type { DailyMoods } from '@/domain/review/moodLink';
 import { spanScale, type Span } from '@/domain/review/spans';
 import { space } from '@/theme/metrics';
 
@@ -16,6 +17,7 @@ import { whenText } from './spanWording';
 
 interface Props {
   histories: readonly HabitHistory[];
+  moods: DailyMoods | undefined;
   span: Span;
   /** Which week, month or year. */
   index: number;
@@ -24,6 +26,7 @@ interface Props {
 /** Everything above the grid. */
 export const SpanSummary = memo(function SpanSummary({
   histories,
+  moods,
   span,
   index,
 }: Props): ReactElement {
@@ -43,7 +46,7 @@ export const SpanSummary = memo(function SpanSummary({
       {span === 'year' && (
         <CardPair>
           <ByMonthCard histories={histories} year={range} before={before} />
-          <MoodLinksCard histories={histories} />
+          <MoodLinksCard histories={histories} moods={moods} />
         </CardPair>
       )}
     </Column>
