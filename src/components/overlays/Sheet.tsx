@@ -76,11 +76,7 @@ export function Sheet({ onClose, footer, hasCancel, children, ...titles }: Props
           aria-label={titles.title}
           onAccessibilityEscape={onClose}
           onLayout={report('whole')}
-          style={[
-            styles.sheet,
-            margins,
-            usesDialogs ? styles.dialog : { paddingBottom: homeBar + space.md },
-          ]}
+          style={[styles.sheet, margins, usesDialogs && styles.dialog]}
         >
           <GestureDetector gesture={dragDown}>
             <View style={styles.top} collapsable={false}>
@@ -92,7 +88,10 @@ export function Sheet({ onClose, footer, hasCancel, children, ...titles }: Props
             {children}
             {isCramped && footer}
           </SheetScroller>
-          <View onLayout={report('footer')}>
+          <View
+            style={{ paddingBottom: space.md + (usesDialogs ? 0 : homeBar) }}
+            onLayout={report('footer')}
+          >
             {!isCramped && footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </Appear>
@@ -115,7 +114,6 @@ const useStyles = themedStyles((colors) => ({
   dialog: {
     alignSelf: 'center',
     width: DIALOG_WIDTH,
-    paddingBottom: space.md,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },

@@ -47,7 +47,12 @@ function bandsToKeepClear({ fingerY, sheet }: Scene): Band[] {
 
 function placesFor({ height, room, sheet }: Scene): number[] {
   const edges = [room.bottom - height, room.top];
-  return sheet ? [...edges, sheet.above + sheet.header] : edges;
+  if (!sheet) return edges;
+  const [underTitle, overFooter] = [
+    sheet.above + sheet.header,
+    sheet.above + sheet.whole - sheet.footer - height,
+  ];
+  return [...edges, underTitle, Math.max(underTitle, overFooter)];
 }
 
 /** Where the toasts' top edge goes: at the bottom, unless another place hides less that matters. */

@@ -52,15 +52,17 @@ describe('where toasts go', () => {
         between(180, 1400),
         fc.boolean(),
         between(52, 90),
-        (window, wanted, isCentred, height) => {
+        between(0, 1400),
+        (window, wanted, isCentred, height, fingerY) => {
           const whole = Math.min(wanted, window - 16);
           const above = (window - whole) / (isCentred ? 2 : 1);
           const end = above + whole;
           const sheet = { above, whole, header: 64, footer: 56 };
           const room = { top: 8, bottom: window - 16 };
-          const top = toastTop({ height, room, fingerY: end - 30, sheet });
+          const top = toastTop({ height, room, fingerY, sheet });
           expect(covers(top, height, above, above + 64)).toBe(false);
-          if (whole >= 120 + height) expect(covers(top, height, end - 56, end)).toBe(false);
+          const hasTwoPlacesInside = whole >= 168 + 2 * height;
+          if (hasTwoPlacesInside) expect(covers(top, height, end - 56, end)).toBe(false);
           expect(top + height).toBeLessThanOrEqual(window);
         },
       ),
