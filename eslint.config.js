@@ -62,6 +62,11 @@ const restrictedSyntax = [
     selector: `MemberExpression[property.name='localeCompare']`,
     message: 'Slow on Hermes: use compareText.',
   },
+  {
+    selector: `ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Pressable|Button|Touchable.+)$/]`,
+    message: 'Build on Touchable or PressArea, which drop a slipped second tap.',
+  },
+  { selector: `JSXAttribute[name.name='aria-live']`, message: 'Silent on iOS: use LiveText.' },
   { selector: 'JSXText[value=/[a-z]/i]', message: 'Strings go through i18next.' },
   {
     selector: `JSXAttribute[name.name=/^(label|title|text|hint|caption|placeholder|aria-label|accessibilityLabel|accessibilityHint)$/] > Literal`,

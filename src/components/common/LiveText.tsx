@@ -12,5 +12,6 @@ export function LiveText(props: ComponentProps<typeof Text> & { children: string
     if (Platform.OS === 'ios' && text !== lastShown.current) announce(text);
     lastShown.current = text;
   }, [text]);
+  // eslint-disable-next-line no-restricted-syntax -- iOS is told above
   return <Text aria-live="polite" {...props} />;
 }

@@ -1,4 +1,5 @@
 import { useId, type ReactElement } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- the one that every other control is built on
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 import { admitPress } from './slipGuard';
