@@ -1,12 +1,9 @@
 import { sequence, weekdayOf, type Day, type DayRange } from '../calendar';
-import { sum, wholePercent } from '../collections';
+import { sum } from '../collections';
 import { rangeOf, scaleOf, type Period, type PeriodScale } from '../periods';
-import { completionsBetween, rateOver, type CompletionRate } from './figures';
+import { completionsBetween, rateOf, rateOver, type CompletionRate } from './figures';
 import type { History } from './history';
 import { shadeOn } from './shades';
-
-export const rateOf = (met: number, of: number): CompletionRate | null =>
-  of === 0 ? null : { met, of, percent: wholePercent(met, of) };
 
 export interface PeriodBar extends DayRange {
   value: number;

@@ -1,9 +1,8 @@
 import { sequence, type Day, type DayRange } from '../calendar';
 import { sum } from '../collections';
 import { dueOn } from '../habits/due';
-import { rateOver, type CompletionRate } from '../habits/figures';
+import { rateOf, rateOver, type CompletionRate } from '../habits/figures';
 import type { History } from '../habits/history';
-import { rateOf } from '../habits/series';
 import { longestRuns, type Run } from '../habits/streaks';
 
 /** A period belongs to the span that holds its last day, or today if it is not over. */
