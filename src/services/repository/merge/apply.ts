@@ -60,7 +60,7 @@ export async function applyMerge(
 /** Logs are most of a journal and rarely differ from its backup, so those that agree stay in place. */
 export async function applyReplacement(
   tables: Tables,
-  { arriving, differing }: MergePlan,
+  { arriving, counts, differing }: MergePlan,
   settings: Settings,
   onProgress?: OnProgress,
 ): Promise<void> {
@@ -68,7 +68,8 @@ export async function applyReplacement(
   const overwrite = (list: EntryList): Promise<void> =>
     eachPage(stage.changedInFile, list, (rows) => tables.upsert(list, rows));
 
-  await stage.deleteOnlyOnDevice('habitLogs');
+  const sharedLogs = counts.habitLogs.inFile - arriving.habitLogs;
+  if (counts.habitLogs.onDevice > sharedLogs) await stage.deleteOnlyOnDevice('habitLogs');
   for (const table of CHILDREN_FIRST) {
     if (table !== 'habits' && table !== 'habitLogs') await tables.delete(table, {});
   }
