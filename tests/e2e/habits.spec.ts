@@ -15,7 +15,7 @@ import {
   test,
   withTimeHeld,
 } from './app';
-import { aHabit, aLog, dailyLogs } from '../support/records';
+import { aHabit, dailyLogs } from '../support/records';
 
 const meditate = aHabit();
 const water = aHabit({ name: 'Water', target: 8 });
