@@ -9,7 +9,7 @@ export const review = {
     placeholder: 'Your weeks, months and years will appear here once you have a habit.',
     targetsMet: 'Targets met',
     fraction: '{{met, number}} of {{of, number}}',
-    noTargets: 'None to count',
+    noTargets: 'No targets',
     perfectDays: 'Perfect days',
     perfectMeans: 'Every daily habit done',
     perfectMeansShort: 'All done',
