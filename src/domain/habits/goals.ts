@@ -6,7 +6,7 @@ import { WEEKDAYS } from '../records/vocabulary';
 export type HabitGoal = Pick<Habit, 'period' | 'target' | 'weekdays' | 'pastTargets' | 'createdAt'>;
 
 /** What a habit asked for over some stretch of its life. */
-export interface Goal {
+interface Goal {
   target: number;
   /** Bit `day % 7` is set for each weekday that is off. */
   offWeekdays: number;

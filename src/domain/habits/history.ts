@@ -13,7 +13,7 @@ export interface Viewpoint {
 }
 
 /** Only a missed period ends a run, and only a met one lengthens it. */
-export type Verdict = 'met' | 'open' | 'excused' | 'missed';
+type Verdict = 'met' | 'open' | 'excused' | 'missed';
 
 /** A habit's logs grouped into numbered periods. Every habit figure is read from this. */
 export interface History extends Viewpoint {
