@@ -39,7 +39,7 @@ export interface History extends Viewpoint {
   verdictOf(index: number): Verdict;
 }
 
-// Added before `% 7`, which would give a negative for a day before 1970.
+// Makes a day before 1970 positive, and leaves its weekday as it is.
 const WHOLE_WEEKS = 7 * 10_000;
 
 export function historyOf(
@@ -73,7 +73,10 @@ export function historyOf(
 
   function isOff(day: Day): boolean {
     const offWeekdays = day > lastPastPeriod ? ownOffWeekdays : goalOf(day).offWeekdays;
-    return (offWeekdays & (1 << (((day + WHOLE_WEEKS) | 0) % 7))) !== 0 || isResting(day);
+    const days = day + WHOLE_WEEKS;
+    // This is `days % 7`, which is slower on Hermes.
+    const inWeek = days - 7 * ((days / 7) | 0);
+    return (offWeekdays & (1 << inWeek)) !== 0 || isResting(day);
   }
 
   function neededIn(index: number): number {

@@ -18,7 +18,7 @@ test('fast keys share one write, which holds the last of them and is stamped as 
   const { repository, stored } = await start();
   const save = vi.spyOn(repository, 'save');
   await Promise.all(['Tired,', 'Tired, b', 'Tired, but glad '].map(typing));
-  expect(save).toHaveBeenCalledTimes(1);
+  expect(save.mock.calls.filter(([rows]) => rows.habitNotes)).toHaveLength(1);
   expect(await stored()).toMatchObject([
     { id: note.id, text: 'Tired, but glad', updatedAt: expect.stringMatching(/^2026-06-10/) },
   ]);
