@@ -1,6 +1,7 @@
+// Except for `doubleTap`, these need time to be held, so that a gap is exact on any machine.
 import { withTimeHeld } from './app';
 
-const STEPS_BETWEEN_TAPS = 4;
+const ROUNDS = 2;
 const STORAGE_MS = 25;
 
 export async function middleOf(control) {
@@ -9,25 +10,30 @@ export async function middleOf(control) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/**
- * Taps a control, and after `gap` ms whatever then lies a few points from that place.
- * Time must be held, so that the gap is exact on any machine.
- */
-export async function tapTwice(page, control, { gap = 200, position } = {}) {
-  await control.tap({ trial: true, position });
-  const box = await control.boundingBox();
-  const x = box.x + (position?.x ?? box.width / 2);
-  const y = box.y + (position?.y ?? box.height / 2);
-  await page.touchscreen.tap(x, y);
-  for (let step = 0; step < STEPS_BETWEEN_TAPS; step++) {
-    // Storage answers in real time, and what it brings should be there for the second tap to hit.
+/** Storage answers in real time, and what it brings should be there for the next tap to hit. */
+export async function letTimePass(page, ms) {
+  for (let round = 0; round < ROUNDS; round++) {
     await page.waitForTimeout(STORAGE_MS);
-    await page.clock.runFor(gap / STEPS_BETWEEN_TAPS);
+    await page.clock.fastForward(ms / ROUNDS);
   }
+}
+
+/** Taps a place, and after `gap` ms whatever then lies a few points from it. */
+export async function tapTwiceAt(page, { x, y }, gap) {
+  await page.touchscreen.tap(x, y);
+  await letTimePass(page, gap);
   await page.touchscreen.tap(x + 3, y - 4);
+}
+
+export async function tapTwice(page, control, { gap = 200, at } = {}) {
+  await control.tap({ trial: true });
+  await tapTwiceAt(page, at ?? (await middleOf(control)), gap);
 }
 
 export async function doubleTap(page, control, options) {
   await control.waitFor();
-  await withTimeHeld(page, () => tapTwice(page, control, options));
+  await withTimeHeld(page, async () => {
+    await tapTwice(page, control, options);
+    await letTimePass(page, 420);
+  });
 }

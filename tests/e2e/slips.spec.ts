@@ -19,7 +19,9 @@ import { aDream, aHabit, aLog, aMood, aTask, aValue, dailyLogs } from '../suppor
 
 const TODAY = '2026-06-10';
 const [meditate, water] = [aHabit(), aHabit({ name: 'Water', target: 8 })];
-const others = Array.from({ length: 20 }, (_, place) => aHabit({ name: `Other ${place}` }));
+const others = Array.from({ length: 20 }, (_, place) =>
+  aHabit({ name: `Other ${place}`, target: 3 }),
+);
 const [health, craft] = [aValue(), aValue({ name: 'Craft', domain: 'work' })];
 const journal = {
   habits: [meditate, water, ...others].map((habit, position) => ({ ...habit, position })),
@@ -85,7 +87,11 @@ for (const viewport of [
         await chip(page, meditate).click();
         await tapTwice(page, button(page.getByTestId('toast'), 'Undo'));
       });
-      await doubleTap(page, chip(page, others[0]));
+      // The first log brings a "+" to the chip's far end.
+      const { x, y, width, height } = await chip(page, others[0]).boundingBox();
+      await doubleTap(page, chip(page, others[0]), {
+        at: { x: x + width - 30, y: y + height / 2 },
+      });
       await chip(page, water).click();
       await doubleTap(page, dialog(page).getByRole('button', { name: /^Undo/ }).first());
       await button(page, 'Close').click();
@@ -93,7 +99,12 @@ for (const viewport of [
       await doubleTap(page, button(page, 'Mark done: Dentist'));
       await expect(button(page, 'Mark done: Dentist')).toHaveCount(0);
 
+      await doubleTap(page, page.getByTestId('day-2026-06-08'));
+      await doubleTap(page, button(page, 'Mark all done'));
+      await expect(page.getByTestId('day-progress')).toHaveText(/^22 of 22/);
+
       const { habitLogs, tasks } = await exported(page);
+      expect(habitLogs.filter(({ date }) => date === '2026-06-08')).toHaveLength(22);
       const loggedToday = habitLogs.filter(({ date }) => date === TODAY).map((log) => log.habitId);
       expect(loggedToday.sort()).toEqual([others[0].id, water.id, water.id, water.id].sort());
       expect(tasks.filter(({ status }) => status === 'open')).toMatchObject([
@@ -124,18 +135,14 @@ test.describe('on a tablet, a second tap', () => {
 
   test('neither discards a form nor moves a slider', async ({ page }) => {
     await start(page, { journal, path: `/habits/${meditate.id}/edit` });
-    /** Double-taps a control at a place in the window. */
-    async function slipOnto(control, place) {
-      const { x, y } = await control.boundingBox();
-      await doubleTap(page, control, { position: { x: place.x - x, y: place.y - y } });
-    }
-
     await field(page, 'Name').fill('Changed');
     await row(page, water).click();
     await button(page, 'Discard').click({ trial: true });
     const discard = await button(page, 'Discard').boundingBox();
     await backOutOf(page, /^Discard/, 'Keep editing');
-    await slipOnto(page.getByTestId('list-pane'), { x: discard.x + 20, y: discard.y + 24 });
+    await doubleTap(page, page.getByTestId('list-pane'), {
+      at: { x: discard.x + 20, y: discard.y + 24 },
+    });
     await backOutOf(page, /^Discard/, 'Keep editing');
     await expect(field(page, 'Name')).toHaveValue('Changed');
 
@@ -149,7 +156,9 @@ test.describe('on a tablet, a second tap', () => {
     // The dialog is centred, so the right window height brings its slider over the button.
     const { y } = await middleOf(button(page, 'Rate alignment'));
     await resize(page, 820, Math.round(1180 - 2 * (track.y + track.height / 2 - y)));
-    await slipOnto(button(page, 'Rate alignment'), { x: track.x + track.width - 10, y });
+    await doubleTap(page, button(page, 'Rate alignment'), {
+      at: { x: track.x + track.width - 10, y },
+    });
     await expect(slider).toHaveValue(score);
   });
 });
