@@ -141,7 +141,7 @@ test("check 6: at midday the streak still counts yesterday's run", async ({ page
     test.info().project.name
   ];
   await expect(page.getByTestId('completion-rate')).toHaveText(`80%${caption}`);
-  await expect(page.getByText('1 more today makes it 5 days')).toBeVisible();
+  await expect(page.getByText('A tick today makes it 5 days')).toBeVisible();
 });
 
 test('check 7: "work" at level 2 shows a negative effect', async ({ page }) => {
@@ -211,6 +211,9 @@ test('check 11: export, erase and import restores every record', async ({ page }
   await expect(button(page, 'Mark done: Book the dentist')).toBeVisible();
   expect(await exported(page)).toEqual({
     ...backupV1,
+    version: 2,
+    habitRests: [],
+    habitNotes: [],
     exportedAt: expect.stringMatching(/^2027-01-06T09:0/),
   });
 });

@@ -36,7 +36,7 @@ test.each([PHONE, TABLET])(
   async (size) => {
     await launch({ size, journal: { habits: [aHabit()] } });
     await openTab('Habits');
-    await press(/^Meditate, 0/);
+    await press(/^Meditate, 0\/1/);
     await press('Edit');
     await type('Name', 'Changed');
 

@@ -7,18 +7,19 @@ import { showToast } from '@/application/toasts';
 
 import { field, launch, PHONE, press, resize, settle, TABLET, type } from './app';
 
-// The library's own code runs here, over a stand-in for its native module.
+// The library's own state follows a stand-in for its native module. Its views need a device.
 jest.mock('react-native-keyboard-controller', () => {
-  const ignore = () => undefined;
   jest.requireActual('react-native').NativeModules.KeyboardController = {
     getConstants: () => ({ keyboardBorderRadius: 0 }),
-    addListener: ignore,
-    removeListeners: ignore,
-    preload: ignore,
-    setInputMode: ignore,
-    setDefaultMode: ignore,
+    addListener() {},
+    removeListeners() {},
   };
-  return jest.requireActual('react-native-keyboard-controller');
+  return {
+    ...jest.requireActual('react-native-keyboard-controller/jest'),
+    useKeyboardState: jest.requireActual('react-native-keyboard-controller').useKeyboardState,
+    KeyboardAvoidingView: 'KeyboardAvoidingView',
+    KeyboardAwareScrollView: 'KeyboardAwareScrollView',
+  };
 });
 
 const ON_ITS_SIDE = { width: 844, height: 390 };

@@ -8,7 +8,7 @@ import { LiveText } from '@/components/common/LiveText';
 import { control, field, heading, launch, openTab, press, settle, TABLET, type } from './app';
 import { aHabit, dailyLogs } from '../support/records';
 
-const [meditate, read] = [aHabit(), aHabit({ name: 'Read' })];
+const [meditate, read] = [aHabit(), aHabit({ name: 'Read', reminderTime: '20:00' })];
 const journal = { habits: [meditate, read], habitLogs: dailyLogs(meditate, '2026-06-01', 9) };
 
 test('a second touch is dropped, but never a press by keyboard or screen reader', () => {
@@ -39,7 +39,7 @@ function tabStops() {
       : Platform.OS === 'android' &&
         kind === 'View' &&
         props.onClick !== undefined &&
-        (props.accessible || props.focusable);
+        (props.accessible || (props.focusable && props.tabIndex !== -1));
   return screen.UNSAFE_root.findAll(isStop).map(
     ({ props }) => props.accessibilityLabel ?? props['aria-label'],
   );
@@ -48,7 +48,7 @@ function tabStops() {
 async function editPeriod() {
   const standIns = await launch({ size: TABLET, journal });
   await openTab('Habits');
-  await press(/^Meditate, 0/);
+  await press(/^Meditate, 0\/1/);
   await press('Edit');
   await press('Weekly', 'radio');
   return standIns;
@@ -60,7 +60,7 @@ test('Tab and Enter reach nothing behind a sheet, or on a covered tab', async ()
   expect(before).toContain('Name');
   expect(before).not.toContain('Settings');
 
-  await press(/^Read, 0/);
+  await press(/^Read, 0\/1/);
   expect(tabStops()).toEqual(Platform.OS === 'android' ? ['Discard', 'Keep editing'] : []);
   await press('Keep editing');
   expect(tabStops()).toEqual(before);
@@ -70,13 +70,14 @@ test('Save still works after a reminder has pushed its question aside', async ()
   const { reminders, repository } = await editPeriod();
   await press('Save');
   expect(heading('This changes your streaks')).toBeOnTheScreen();
-  act(() => reminders.tap(read.id));
+  const [ofRead] = await reminders.scheduled();
+  act(() => reminders.tap(ofRead.id));
   await settle();
   await press('Keep editing');
   expect(field('Name')).toHaveDisplayValue('Meditate');
 
   await press('Save');
-  await press('Change anyway');
+  await press('Change');
   expect(await repository.list('habits', { where: { id: meditate.id } })).toMatchObject([
     { period: 'weekly' },
   ]);

@@ -7,6 +7,8 @@ import { t } from '@/i18n';
 import { daySpan, monthSpan } from '@/i18n/dates';
 import { GRADIENT, GRADIENT_ACCENT, HABIT_COLORS, habitColorIn, PALETTES } from '@/theme/colors';
 
+import { startOnStandIns } from '../../support/standIns';
+
 describe('strings', () => {
   test.each(['{{next}}', '$t(common.save)', '$& $1 $$', '<b>&amp;</b>', '{{name}}', '{{- next}}'])(
     "a user's %s stays text",
@@ -24,7 +26,8 @@ describe('strings', () => {
     expect(t('habits.deleteBody', { count: 28_000 })).toContain('28,000 logs go');
   });
 
-  test('a span names each year that is not obvious', () => {
+  test('a span names each year that is not obvious', async () => {
+    await startOnStandIns();
     const range = (first, last) => ({ first: toDay(first), last: toDay(last) });
     const today = toDay('2027-01-06');
     expect(daySpan(range('2026-05-04', '2026-08-23'), today)).toBe('4 May – 23 Aug 2026');
