@@ -6,6 +6,8 @@ import { t } from '@/i18n';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/theme';
 
+import { useIsCovered } from '../common/Coverable';
+
 export interface SliderProps {
   label: string;
   min: number;
@@ -23,6 +25,7 @@ const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
  */
 export function Slider({ label, min, max, value, onChange }: SliderProps): ReactElement {
   const { accent, outline } = usePalette();
+  const isCovered = useIsCovered();
   return (
     <View
       accessible
@@ -37,6 +40,7 @@ export function Slider({ label, min, max, value, onChange }: SliderProps): React
       <NativeSlider
         accessibilityElementsHidden
         importantForAccessibility="no-hide-descendants"
+        disabled={isCovered}
         minimumValue={min}
         maximumValue={max}
         step={1}
