@@ -66,7 +66,7 @@ export function SpanTiles({ histories, range, before, when, isSteady }: Props): 
         figure={String(perfectDays(histories, range))}
         caption={t('overview.perfectDays')}
       >
-        <Line text={t(isWide ? 'overview.perfectMeans' : 'overview.perfectMeansShort')} />
+        {isWide && <Line text={t('overview.perfectMeans')} />}
         {shareBefore && <Line text={then(perfectDays(histories, before))} />}
       </FigureTile>
       <FigureTile
