@@ -11,7 +11,9 @@ import { fillHabits } from './logs';
 import { countsOf, historyIn, restsOf } from './selectors';
 import { useJournal, type JournalState } from './store';
 import { catchUp } from './time';
-import { showToast } from './toasts';
+import { dismissToastsAbout, showToast } from './toasts';
+
+const FAILURE = 'reminders';
 
 const inTurn = createQueue();
 
@@ -20,7 +22,7 @@ const rungOn = new Map<string, Day>();
 let isRearmOwed = false;
 
 function reportFailure(): void {
-  showToast({ message: t('reminders.failed'), isError: true });
+  showToast({ message: t('reminders.failed'), isError: true, about: FAILURE });
 }
 
 /** Notes that a ring has come, and gives the day it was for. */
@@ -66,6 +68,7 @@ export function syncReminders({ rearm = false } = {}): Promise<void> {
     for (const id of plan.cancel) await reminders.cancel(id);
     if (plan.schedule.length > 0) await reminders.schedule(plan.schedule);
     isRearmOwed = plan.isRearmOwed;
+    dismissToastsAbout(FAILURE);
   }).catch(reportFailure);
 }
 

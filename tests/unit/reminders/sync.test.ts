@@ -14,7 +14,7 @@ import { useJournal } from '@/application/store';
 import { toDay, toIsoDate } from '@/domain/calendar';
 import { habitToForm } from '@/domain/habits/form';
 
-import { habitNow, pressInToast } from '../../support/observe';
+import { habitNow, lastToast, pressInToast } from '../../support/observe';
 import { aHabit, aJournal, aLog, aRest } from '../../support/records';
 import { startOnStandIns } from '../../support/standIns';
 
@@ -73,6 +73,17 @@ test('without permission a new time is not saved, and a stored one waits for it'
   reminders.answer = 'granted';
   await syncReminders();
   expect(await scheduled()).toEqual(['Jog 07:30', 'Read 20:00']);
+});
+
+test('a failed sync is reported until the next one works', async () => {
+  const { scheduled, reminders } = await start();
+  vi.spyOn(reminders, 'schedule').mockRejectedValueOnce(new Error('refused'));
+  await edit(run.id, { name: 'Jog' });
+  expect(await scheduled()).toContain('Run 07:30');
+  expect(lastToast().message).toMatch(/^Couldn't update your reminders/);
+  await syncReminders();
+  expect(await scheduled()).toContain('Jog 07:30');
+  expect(lastToast()).toBeUndefined();
 });
 
 test('they are re-armed on a change of zone, but not on every return to the app', async () => {
