@@ -137,7 +137,7 @@ test('chips are grouped by what is due, and stay put while the day is finished',
   await expect(dialog(page)).toContainText('0/1 this month');
 });
 
-test('the "+" is in the header, its menu fits a small phone on its side, and overdue tasks are few', async ({
+test('a crowded Today reaches every chip and task, and its "+" menu fits a small phone on its side', async ({
   page,
 }) => {
   const value = aValue();
@@ -145,8 +145,12 @@ test('the "+" is in the header, its menu fits a small phone on its side, and ove
     aTask(value, { title: `Errand ${place}`, dueDate: place < 4 ? '2026-06-10' : '2026-06-01' }),
   );
   const habitRests = [aRest(meditate, '2026-06-10')];
-  await start(page, { journal: { habits: [meditate], habitRests, values: [value], tasks } });
+  const offToday = Array.from({ length: 70 }, () => aHabit({ weekdays: ['fri'] }));
+  const habits = [meditate, ...offToday].map((habit, position) => ({ ...habit, position }));
+  await start(page, { journal: { habits, habitRests, values: [value], tasks } });
   await expect(progress(page)).toHaveText('Nothing due');
+  await chip(page, habits.at(-1)).click();
+  await expect(progress(page)).toHaveText('1 of 1 done');
   const ticks = page.getByRole('button', { name: /^Mark done: / });
   await expect(ticks).toHaveCount(7);
   await button(page, 'See all 100 tasks').click();

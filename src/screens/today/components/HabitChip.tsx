@@ -71,16 +71,15 @@ export const HabitChip = memo(function HabitChip({
               <StatusLine habit={habit} history={history} day={day} />
             </Titles>
             {/* The place of the "+" is kept, so that its coming wraps no text and moves no chip. */}
-            {!takesMore && (!isDaily || standing.target > 1) && (
-              <View style={styles.place}>
-                {cannotWait && (
-                  <Text variant="caption" tone="accent" centered maxScale={1.15}>
-                    {cannotWait}
-                  </Text>
-                )}
-              </View>
-            )}
+            {!takesMore && (!isDaily || standing.target > 1) && <View style={styles.place} />}
           </Touchable>
+          {cannotWait && (
+            <View aria-hidden style={[styles.place, styles.overPlace]}>
+              <Text variant="caption" tone="accent" centered maxScale={1.15}>
+                {cannotWait}
+              </Text>
+            </View>
+          )}
           {takesMore && (
             <IconButton
               repeats
@@ -102,5 +101,6 @@ const useStyles = themedStyles((colors) => ({
   notDue: { backgroundColor: 'transparent', borderStyle: 'dashed', borderColor: colors.outline },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.snug, padding: space.sm },
   place: { width: TOUCH_TARGET, marginLeft: space.sm - space.snug },
+  overPlace: { position: 'absolute', right: space.sm, alignSelf: 'center', pointerEvents: 'none' },
   more: { alignSelf: 'center', marginRight: space.sm },
 }));
