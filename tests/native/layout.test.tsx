@@ -26,10 +26,10 @@ test('a tablet shows both panes and marks the open row; narrowed, Back leads to 
   await launch({ size: TABLET, journal });
   await openTab('Habits');
   expect(heading('This week')).toBeOnTheScreen();
-  await press(/^Run, 0/);
+  await press(/^Run, 0\//);
   expect(panesInReach()).toEqual(['list-pane', 'detail-pane']);
   expect(screen.getByTestId('list-pane')).toHaveStyle({ width: 350 });
-  expect(control(/^Run, 0/)).toBeSelected();
+  expect(control(/^Run, 0\//)).toBeSelected();
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 
   await resize(PHONE);
@@ -77,7 +77,7 @@ const finishMoving = () => act(() => jest.advanceTimersByTimeAsync(400));
 test('on a phone the list shows through the stack, which stays drawn while a screen leaves', async () => {
   await launch({ journal });
   await openTab('Habits');
-  await press(/^Run, 0/);
+  await press(/^Run, 0\//);
   const pane = screen.getByTestId('detail-pane');
   const [stack] = hostViews(pane, ({ type }) => type === 'RNSScreenStack');
   expect(stack.props.nativeContainerBackgroundColor).toBe('transparent');
