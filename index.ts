@@ -1,1 +1,3 @@
-import '@/launch';
+// The database opens while the fonts load and React starts.
+import '@/launch/journal';
+import '@/launch/screens';

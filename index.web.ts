@@ -1,8 +1,6 @@
 // Installs Expo's loader for `import()`.
 import 'expo';
+import '@/launch/journal';
 
-import { connectAhead } from '@/services/repository/sqlite/connect.web';
-
-// This small script starts the database's worker, which then loads while the rest of the app does.
-connectAhead();
-void import('@/launch');
+// A script of their own, so that the database's worker starts while they load.
+void import('@/launch/screens');

@@ -49,25 +49,11 @@ const openInWorker = (): Promise<Connection> =>
  * Only one tab can hold the database file. Asking for a lock first tells a second tab why it cannot,
  * and keeps it from a failed open, which expo-sqlite's worker does not recover from.
  */
-async function lockAndOpen(): Promise<Connection> {
+export async function connect(): Promise<Connection> {
   for (let tries = 0; tries < LOCK_TRIES; tries++) {
     isOwner ||= await takeLock();
     if (isOwner) return openInWorker();
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
   }
   throw new StorageError('openElsewhere');
-}
-
-let ahead: Promise<Connection> | undefined;
-
-/** Starts the first connection before anything asks for it. That caller also gets its failure. */
-export function connectAhead(): void {
-  ahead = lockAndOpen();
-  ahead.catch(() => undefined);
-}
-
-export function connect(): Promise<Connection> {
-  const connection = ahead ?? lockAndOpen();
-  ahead = undefined;
-  return connection;
 }
