@@ -1,3 +1,3 @@
 // The database opens while the fonts load and React starts.
 import '@/launch/journal';
-import '@/launch/screens';
+import '@/launch/loadScreens';

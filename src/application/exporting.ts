@@ -4,7 +4,7 @@ import { SharingError, type Destination, type OutgoingFile } from '@/services/fi
 import { isDamage, isLackOfRoom, StorageError } from '@/services/repository/errors';
 
 import { backupFile } from './backup';
-import { markExported } from './exportMarks';
+import { markExported } from './backupMarks';
 import { markDamaged } from './storageTrouble';
 import { now } from './time';
 

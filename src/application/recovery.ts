@@ -2,7 +2,7 @@ import { stretch, type OnProgress } from '@/domain/progress';
 import { services } from '@/services';
 import type { PickedFile } from '@/services/files/types';
 
-import { markExported } from './exportMarks';
+import { markExported } from './backupMarks';
 import { previewBackup, replaceJournal, type BackupPreview } from './restore';
 import { resumeJournal } from './startup';
 

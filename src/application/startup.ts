@@ -3,7 +3,7 @@ import { inUserOrder } from '@/domain/habits/order';
 import { services } from '@/services';
 import { isDamage, StorageError } from '@/services/repository/errors';
 
-import { markChanged } from './exportMarks';
+import { markChanged } from './backupMarks';
 import { freshSettings } from './locale';
 import { keepRemindersInStep, syncReminders } from './reminders';
 import { useJournal, type JournalState } from './store';

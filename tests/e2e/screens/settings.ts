@@ -4,7 +4,7 @@ import { button, exported, pickFile } from '../app';
 
 /** The device's own journal as another device would have changed it, which fills every part of the preview. */
 async function previewChangedCopy(page) {
-  const { habits, habitLogs } = await exported(page);
+  const { habits, habitLogs, values } = await exported(page);
   const later = '2999-01-01T00:00:00+00:00';
   await pickFile(page, {
     ...aBackup({
@@ -15,6 +15,7 @@ async function previewChangedCopy(page) {
         updatedAt: later,
       })),
       habitLogs: habitLogs.slice(-20).map((log) => ({ ...log, id: `other-${log.id}` })),
+      values,
       dreams: [aDream()],
     }),
     version: 2,

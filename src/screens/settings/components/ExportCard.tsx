@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { putOffExport } from '@/application/exportMarks';
+import { putOffExport } from '@/application/backupMarks';
 import { useJournal } from '@/application/store';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';

@@ -42,7 +42,13 @@ function TableRow({
         </Text>
       </Column>
       {figures.map((figure, place) => (
-        <Text key={place} variant="caption" tone={tone} maxScale={1.15} style={styles.figure}>
+        <Text
+          key={place}
+          variant="caption"
+          tone={tone}
+          maxScale={1.15}
+          style={[styles.figure, place === figures.length - 1 && styles.last]}
+        >
           {figure}
         </Text>
       ))}
@@ -103,5 +109,6 @@ export function FileTable({ inFile }: { inFile: Record<CountedList, number> }): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  figure: { width: '23%', textAlign: 'right' },
+  figure: { width: '21%', textAlign: 'right' },
+  last: { width: '27%' },
 });

@@ -65,6 +65,9 @@ function ImportPreviewSheet({
       onClose={onClose}
       footer={footer}
     >
+      {doubleDays.length > 0 && (
+        <DoubleDaysCard days={doubleDays} answer={answer} onAnswer={setAnswer} />
+      )}
       <MergeTable counts={counts} />
       <Text variant="caption" tone="secondary">
         {t(removed > 0 ? 'importing.mergeNoteRemoving' : 'importing.mergeNote', {
@@ -73,9 +76,6 @@ function ImportPreviewSheet({
           removed,
         })}
       </Text>
-      {doubleDays.length > 0 && (
-        <DoubleDaysCard days={doubleDays} answer={answer} onAnswer={setAnswer} />
-      )}
       {streakChanges.length > 0 && (
         <>
           <SectionLabel>{t('importing.streaks')}</SectionLabel>
