@@ -10,7 +10,7 @@ export const moving = {
       habitKit: 'Import from HabitKit',
       table: 'Import this table',
     },
-    subtitle: 'This only adds. A day already logged is left alone.',
+    subtitle: 'Days already logged are left alone.',
     dateQuestion: 'Which day is {{text}}?',
     dateNeeded: 'Choose one, so that every date is read the same way.',
     logged_one: '{{count}} day',
