@@ -4,9 +4,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 
+import { HeadingLines } from '../common/HeadingLines';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
 
 export interface SheetTitles {
   title: string;
@@ -21,8 +21,6 @@ interface Props extends SheetTitles, Pick<ViewProps, 'onLayout'> {
   onClose?: () => void;
 }
 
-const MAX_SCALE = 1.3;
-
 export function SheetHeader({
   title,
   subtitle,
@@ -35,14 +33,7 @@ export function SheetHeader({
     <Row gap="snug" style={styles.header} onLayout={onLayout}>
       {leading}
       <View ref={titleRef} accessible tabIndex={-1} style={styles.titles}>
-        <Text variant="title" role="heading" aria-level={2} maxScale={MAX_SCALE}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary" maxScale={MAX_SCALE}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <HeadingLines title={title} subtitle={subtitle} level={2} />
       </View>
       {onClose && <IconButton bare icon="close" label={t('common.close')} onPress={onClose} />}
     </Row>
