@@ -71,6 +71,7 @@ inZone('Europe/Berlin', 'the day the clocks go forward shows once', async ({ pag
   });
   await expect(page.getByTestId('streak-current')).toHaveText(/^1 day/);
   await expect(calendar(page)).toHaveAccessibleName(/30 Mar: logged on 1 of/);
+  await page.getByRole('radio', { name: /^Day/ }).click();
   await expect(
     page.getByRole('button', { name: '24 Mar – 30 Mar: target met in 1 of 7' }),
   ).toBeVisible();

@@ -77,10 +77,11 @@ test('without permission a new time is not saved, and a stored one waits for it'
 
 test('a failed sync is reported until the next one works', async () => {
   const { scheduled, reminders } = await start();
-  vi.spyOn(reminders, 'schedule').mockRejectedValueOnce(new Error('refused'));
+  const schedule = vi.spyOn(reminders, 'schedule').mockRejectedValue(new Error('refused'));
   await edit(run.id, { name: 'Jog' });
   expect(await scheduled()).toContain('Run 07:30');
   expect(lastToast().message).toMatch(/^Couldn't update your reminders/);
+  schedule.mockRestore();
   await syncReminders();
   expect(await scheduled()).toContain('Jog 07:30');
   expect(lastToast()).toBeUndefined();
