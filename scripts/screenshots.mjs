@@ -7,9 +7,11 @@ import { serveBuild } from './serve.mjs';
 import { seededJournal } from '../bench/seededJournal.mjs';
 
 const TODAY = '2026-10-15';
+const TABLET = { width: 1180, height: 820 };
 const PICTURES = {
-  tablet: { viewport: { width: 1180, height: 820 }, colorScheme: 'light', path: '/habits/habit-2' },
-  phone: { viewport: { width: 390, height: 820 }, colorScheme: 'dark', path: '/today' },
+  tablet: { viewport: TABLET, colorScheme: 'light', path: '/today' },
+  phone: { viewport: { width: 390, height: 820 }, colorScheme: 'light', path: '/habits/habit-1' },
+  review: { viewport: TABLET, colorScheme: 'dark', path: '/habits/year' },
 };
 
 const server = await serveBuild();
@@ -18,6 +20,7 @@ for (const [name, { path, ...device }] of Object.entries(PICTURES)) {
   const page = await browser.newPage({
     ...device,
     baseURL: server.url,
+    locale: 'en-GB',
     timezoneId: 'UTC',
     deviceScaleFactor: 1.5,
   });
@@ -27,7 +30,7 @@ for (const [name, { path, ...device }] of Object.entries(PICTURES)) {
   for (const id of ['habit-0', 'habit-1']) await page.getByTestId(`habit-chip-${id}`).click();
   await page.getByText('Logged Drink water').waitFor();
   await page.goto(path);
-  await page.getByText('1/8 today').waitFor();
+  await page.getByText('1/8 glasses').last().waitFor();
   await page.waitForTimeout(500);
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
