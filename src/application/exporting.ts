@@ -1,11 +1,11 @@
 import type { OnProgress } from '@/domain/progress';
 import { services } from '@/services';
 import { SharingError, type Destination, type OutgoingFile } from '@/services/files/types';
-import { isDamage, isLackOfRoom, StorageError } from '@/services/repository/errors';
+import { isLackOfRoom, StorageError } from '@/services/repository/errors';
 
 import { backupFile } from './backup';
 import { markExported } from './backupMarks';
-import { markDamaged } from './storageTrouble';
+import { markDamaged, noticeDamage } from './storageTrouble';
 import { now } from './time';
 
 type Failure = 'sharingFailed' | 'tooDamaged' | 'full' | 'readingFailed' | 'writingFailed';
@@ -14,7 +14,7 @@ export type ExportResult = 'sent' | 'cancelled' | 'damaged' | 'overLimit' | Fail
 
 function failureOf(error: unknown): Failure {
   if (error instanceof SharingError) return 'sharingFailed';
-  if (isDamage(error)) return 'tooDamaged';
+  if (noticeDamage(error)) return 'tooDamaged';
   if (isLackOfRoom(error)) return 'full';
   return error instanceof StorageError ? 'readingFailed' : 'writingFailed';
 }
@@ -26,7 +26,6 @@ export async function sendFile(
   try {
     return (await services.files.send(file, destination)) ? 'sent' : 'cancelled';
   } catch (error) {
-    if (isDamage(error)) markDamaged();
     return failureOf(error);
   }
 }

@@ -36,7 +36,10 @@ test('a damaged page is named, the rest exports, and a restore keeps the file as
   expect(rescued).toMatchObject({ ...readable, alignmentRatings: [] });
   await expect(page.getByTestId('export-error')).toContainText('Your journal is damaged.');
 
+  // A new launch has not met the damage yet.
+  await page.reload();
   await pickFile(page, rescued);
+  await button(page, 'Merge').click();
   await expect(dialog(page)).toContainText('The journal on this device is damaged.');
   await button(page, 'Restore').click();
   await expect(page.getByTestId('import-done')).toContainText('The damaged file is kept aside.');

@@ -1,6 +1,6 @@
 import { restoreBackup, restoreBesideDamage } from '@/application/recovery';
 import { checkBackup, mergeJournal, previewBackup } from '@/application/restore';
-import { explainFailure, isJournalSound, markDamaged } from '@/application/storageTrouble';
+import { explainFailure, isJournalSound, noticeDamage } from '@/application/storageTrouble';
 import { COUNTED_LISTS } from '@/domain/backup/facts';
 import { BackupError } from '@/domain/backup/format';
 import type { OnProgress } from '@/domain/progress';
@@ -8,7 +8,7 @@ import { recordOf } from '@/domain/records/journal';
 import { t } from '@/i18n';
 import { services } from '@/services';
 import type { PickedFile } from '@/services/files/types';
-import { isDamage, isLackOfRoom, StorageError } from '@/services/repository/errors';
+import { isLackOfRoom, StorageError } from '@/services/repository/errors';
 
 import { showImportOutcome } from './components/showImportOutcome';
 import type { Outcome } from './dataFlows';
@@ -57,13 +57,8 @@ async function offerRestoreBesideDamage(file: PickedFile, report: Report): Promi
 }
 
 async function offerBackup(file: PickedFile, report: Report): Promise<void> {
-  const preview = !isJournalSound()
-    ? undefined
-    : await step('checking', (onProgress) => previewBackup(file, onProgress)).catch((error) => {
-        if (!(error instanceof StorageError && isDamage(error))) throw error;
-        markDamaged();
-      });
-  if (!preview) return !isJournalSound() ? offerRestoreBesideDamage(file, report) : undefined;
+  const preview = await step('checking', (onProgress) => previewBackup(file, onProgress));
+  if (!preview) return;
 
   async function write(
     kind: 'restore' | 'replace' | 'merge',
@@ -100,7 +95,12 @@ export async function importData(report: Report = showImportOutcome): Promise<vo
   try {
     const file = await runJob(t('importing.checking'), () => services.files.pickFile());
     if (!file) return;
-    if (!isJournalSound() || !(await moveIn(file, report))) await offerBackup(file, report);
+    if (!isJournalSound()) return await offerRestoreBesideDamage(file, report);
+    if (await moveIn(file, report)) return;
+    await offerBackup(file, report).catch((error) => {
+      if (!noticeDamage(error)) throw error;
+      return offerRestoreBesideDamage(file, report);
+    });
   } catch (error) {
     report(failure(error as Error));
   }

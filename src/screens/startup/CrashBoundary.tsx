@@ -2,11 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { queryClient } from '@/application/queryClient';
-import { markDamaged } from '@/application/storageTrouble';
+import { noticeDamage } from '@/application/storageTrouble';
 import { useJournal } from '@/application/store';
 import { closeAllOverlays, useOverlays } from '@/components/overlays/overlays';
 import { forgetLocation } from '@/navigation/location';
-import { isDamage } from '@/services/repository/errors';
 
 import { FailureScreen } from './FailureScreen';
 
@@ -26,7 +25,7 @@ function startOver(): void {
 
 function onError(error: unknown): void {
   closeAllOverlays();
-  if (isDamage(error)) markDamaged();
+  noticeDamage(error);
 }
 
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {

@@ -19,9 +19,9 @@ export class StorageError extends Error {
 }
 
 // expo-sqlite passes on SQLite's words but not its codes. A changed byte can also rename a table or
-// a column, or break the JSON in a row, in a file that SQLite itself finds sound.
+// a column, break the JSON in a row or forbid writing, in a file that SQLite itself finds sound.
 const SIGNS_OF_DAMAGE =
-  /malformed|not a database|unsupported file format|no such (table|column)|has no column|cannot hold BLOB/;
+  /malformed|not a database|unsupported file format|no such (table|column)|has no column|cannot hold BLOB|readonly database|^SyntaxError/;
 // From SQLite, Android, iOS and browsers.
 const SIGNS_OF_NO_ROOM = /disk is full|no space|enough space|out of space|quota/i;
 

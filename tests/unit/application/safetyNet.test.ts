@@ -10,7 +10,7 @@ import { toDay } from '@/domain/calendar';
 import { aroundDifference } from '@/domain/difference';
 import { exportOverdueSince } from '@/domain/exportReminder';
 
-import { aHabit, aJournal } from '../../support/records';
+import { aHabit, aJournal, aLog } from '../../support/records';
 import { repositoryOn, sqliteConnection } from '../../support/sqlite';
 import { startOnStandIns } from '../../support/standIns';
 
@@ -81,6 +81,17 @@ describe('the cause of a failure', () => {
     await connection.execAsync('PRAGMA max_page_count = 1');
     const habits = Array.from({ length: 500 }, () => aHabit());
     await expect(repository.save({ habits })).rejects.toMatchObject({ failure: 'full' });
+  });
+
+  test('broken JSON in a row is damage', async () => {
+    const connection = sqliteConnection();
+    const repository = repositoryOn(connection);
+    const habit = aHabit();
+    await repository.replaceAll(
+      aJournal({ habits: [habit], habitLogs: [aLog(habit, '2026-06-01')] }),
+    );
+    await connection.execAsync("UPDATE dayCounts SET counts = replace(counts, ',', '(')");
+    await expect(repository.dayCounts()).rejects.toMatchObject({ failure: 'damaged' });
   });
 
   test('a bad header is damage, and Erase then starts an empty journal without the intro', async () => {
