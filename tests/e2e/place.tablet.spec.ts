@@ -108,8 +108,11 @@ test('the selected row comes into view after a link or a save, out of Archived t
   page,
 }) => {
   const habits = [...habitsUpTo(80), aHabit({ name: 'Given up', archived: true })];
-  const dreams = Array.from({ length: 45 }, (_, place) =>
-    aDream({ title: `Dream ${place}`, date: `${2025 - place}-01-01` }),
+  const dreams = Array.from({ length: 125 }, (_, place) =>
+    aDream({
+      title: `Dream ${place} ${'and so on '.repeat(place % 5)}`,
+      date: new Date(Date.UTC(2026, 0, -place)).toISOString().slice(0, 10),
+    }),
   );
   await start(page, { journal: { habits, dreams }, path: `/habits/${habits[80].id}` });
   await expect(row(page, habits[80])).toBeInViewport({ ratio: 1 });
@@ -130,8 +133,8 @@ test('the selected row comes into view after a link or a save, out of Archived t
   await expect(listRow(page, 'Stretch')).toBeInViewport({ ratio: 1 });
 
   await resize(page, 1180, 820);
-  await page.goto(`/dreams/${dreams[40].id}`);
-  await expect(listRow(page, 'Dream 40')).toBeInViewport({ ratio: 1 });
+  await page.goto(`/dreams/${dreams[120].id}`);
+  await expect(listRow(page, 'Dream 120')).toBeInViewport({ ratio: 1 });
 });
 
 test('every way back from a task opened on Today leads to Today', async ({ page }) => {

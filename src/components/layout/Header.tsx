@@ -7,10 +7,10 @@ import { useTextScale } from '@/theme/textScale';
 import { TEXT_STYLES } from '@/theme/typography';
 
 import { usePane } from './pane';
+import { HeadingLines, MAX_HEADING_SCALE } from '../common/HeadingLines';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
 
 export interface HeaderProps {
   title: string;
@@ -20,35 +20,24 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-// The header never scrolls, so it must leave room for the page at any text size.
-const MAX_SCALE = 1.3;
 /** Two lines of title and two of subtitle. */
 const TALLEST_BESIDE_BUTTONS = 2 * (TEXT_STYLES.title.lineHeight + TEXT_STYLES.caption.lineHeight);
 
 /** A title is never cut short: one that is too long to stand between the buttons goes under them. */
 export function Header({ title, subtitle, icon, onBack, actions }: HeaderProps): ReactElement {
   const { width, gutters } = usePane();
-  const scale = Math.min(useTextScale(), MAX_SCALE);
+  const scale = Math.min(useTextScale(), MAX_HEADING_SCALE);
   const fit = [width, scale, title, subtitle].join();
   const [failedFit, setFailedFit] = useState<string>();
   const isUnder = fit === failedFit;
 
   const titles = (
-    <>
-      <Text
-        variant={isUnder ? 'heading' : 'title'}
-        role="heading"
-        aria-level={1}
-        maxScale={MAX_SCALE}
-      >
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="caption" tone="secondary" maxScale={MAX_SCALE}>
-          {subtitle}
-        </Text>
-      ) : null}
-    </>
+    <HeadingLines
+      title={title}
+      subtitle={subtitle}
+      level={1}
+      variant={isUnder ? 'heading' : 'title'}
+    />
   );
   const checkFit = ({ nativeEvent }: LayoutChangeEvent): void => {
     if (nativeEvent.layout.height > TALLEST_BESIDE_BUTTONS * scale + 1) setFailedFit(fit);

@@ -1,5 +1,12 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -59,6 +66,13 @@ export function Page({ header, isForm, children }: Props): ReactElement {
   );
 }
 
+/** Padding, not `gap`: a long list finds no row at an offset that falls in a gap, and loses its place. */
+const ROW_SPACING = { paddingBottom: space.sm };
+
+function SpacedRow<Item>(cell: CellRendererProps<Item>): ReactElement {
+  return <KeptRow {...cell} style={[cell.style, ROW_SPACING]} />;
+}
+
 interface ListProps<Item> extends Omit<
   FlatListProps<Item>,
   'onScroll' | 'onLayout' | 'onContentSizeChange' | 'CellRendererComponent'
@@ -115,12 +129,13 @@ export function ListPage<Item>({
         <FlatList
           key={startsAfreshOn}
           ref={scroller}
-          contentContainerStyle={[styles.content, isJoined ? styles.joined : styles.rows, gutters]}
+          contentContainerStyle={[styles.content, styles.rows, gutters]}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           initialNumToRender={14}
           windowSize={7}
-          CellRendererComponent={KeptRow}
+          CellRendererComponent={isJoined ? KeptRow : SpacedRow}
+          ListHeaderComponentStyle={!isJoined && ROW_SPACING}
           {...scrollProps}
           {...list}
         />
@@ -133,7 +148,6 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.snug, paddingBottom: ROOM_FOR_ADD_BUTTON },
-  rows: { gap: space.sm },
-  joined: { gap: 0 },
+  rows: { gap: 0 },
   toolbar: { gap: space.sm, paddingBottom: space.sm },
 }));

@@ -27,6 +27,7 @@ interface Place {
 export interface PlaceKeeper {
   /** Returns the function that forgets the row. */
   addRow(key: string, index: number, frame: Frame): () => void;
+  rowMeasured(key: string, index: number): void;
   scrolled(offset: number, view: Size, contentHeight: number): void;
   viewResized(view: Size): void;
   contentResized(height: number): void;
@@ -40,6 +41,9 @@ export interface PlaceKeeper {
 const NO_SIZE: Size = { width: 0, height: 0 };
 const TOP: Place = { into: 0, size: NO_SIZE };
 
+/** A list must draw every row on the way, so a longer journey would keep it busy for seconds. */
+const FURTHEST_ROW = 500;
+
 // Layout and scroll events round differently.
 const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1;
 
@@ -49,9 +53,13 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1;
  */
 export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeeper {
   const rows = new Map<string, DrawnRow>();
+  const measured = new Set<string>();
+  let lastMeasured = 0;
   let view = NO_SIZE;
   let contentHeight = 0;
   let offset = 0;
+  // A device reports our own scrolls late, when the next may already be under way.
+  let unreported: number[] = [];
   let place = TOP;
   let wanted: ListRow | undefined;
   let isOnItsWay = false;
@@ -79,17 +87,21 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
     return frame.offsetTop + into * (hasReflowed ? frame.offsetHeight / size.height : 1);
   }
 
-  function offsetShowing({ key, index }: ListRow, from: number): number {
-    const frame = frameOf(key);
+  /** A long list draws only the rows near the view, and collapses if scrolled past those it has measured. */
+  function offsetTowards({ key, index }: ListRow): number {
+    const stop = Math.min(index, lastMeasured);
+    const [nearest] = rowsInOrder().sort(
+      (a, b) => Math.abs(a.index - stop) - Math.abs(b.index - stop),
+    );
+    if (!nearest || rows.has(key) || index - stop > FURTHEST_ROW) return offset;
+    const { offsetTop, offsetHeight } = nearest.frame;
+    return offsetTop + (stop + 1 - nearest.index) * offsetHeight - view.height;
+  }
+
+  function offsetShowing(row: ListRow, from: number): number {
+    const frame = measured.has(row.key) && frameOf(row.key);
     isOnItsWay = !frame;
-    if (!frame) {
-      // A long list draws only the rows near the view, so head for where this one should be.
-      const [nearest] = rowsInOrder().sort(
-        (a, b) => Math.abs(a.index - index) - Math.abs(b.index - index),
-      );
-      if (!nearest) return from;
-      return nearest.frame.offsetTop + (index - nearest.index) * nearest.frame.offsetHeight;
-    }
+    if (!frame) return offsetTowards(row);
     const atTop = frame.offsetTop;
     const atBottom = atTop + frame.offsetHeight - view.height;
     const nudged = Math.min(atTop, Math.max(atBottom, from));
@@ -103,6 +115,7 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
     const target = Math.round(Math.max(0, Math.min(held, contentHeight - view.height)));
     if (Math.abs(target - offset) < 1) return;
     offset = target;
+    unreported.push(target);
     scrollTo(target);
   }
 
@@ -112,17 +125,24 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
       if (isHolding && (key === wanted?.key || key === place.key)) hold();
       return () => void rows.delete(key);
     },
+    rowMeasured(key, index) {
+      measured.add(key);
+      lastMeasured = Math.max(lastMeasured, index);
+      if (isHolding && wanted) hold();
+    },
     scrolled(to, size, height) {
       // A browser reports a covered screen as empty.
       if (size.height === 0) return;
       const isResized = !isNear(size.width, view.width) || !isNear(size.height, view.height);
       const isMovedByRows = isHolding && offset > 0 && !isNear(height, contentHeight);
+      const isOurs = isHolding && [offset, ...unreported].some((sent) => isNear(sent, to));
+      if (!isOurs || isNear(to, offset)) unreported = [];
       view = { width: size.width, height: size.height };
       contentHeight = height;
       if (isResized || isMovedByRows) {
         offset = to;
         hold();
-      } else if (!isHolding || !isNear(to, offset)) {
+      } else if (!isOurs) {
         offset = to;
         isHolding = false;
         wanted = undefined;

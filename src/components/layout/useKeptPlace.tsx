@@ -1,5 +1,11 @@
 import { createContext, use, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type CellRendererProps, type ScrollViewProps, type ViewProps } from 'react-native';
+import {
+  View,
+  type CellRendererProps,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
 
 import { createPlaceKeeper, type PlaceKeeper } from './placeKeeper';
 
@@ -38,6 +44,7 @@ export function KeptRow<Item>({
   cellKey,
   index,
   item: _item,
+  onLayout,
   ...view
 }: CellRendererProps<Item>): ReactElement {
   const keeper = use(KeeperContext);
@@ -46,5 +53,9 @@ export function KeptRow<Item>({
     () => (cell.current ? keeper?.addRow(cellKey, index, cell.current) : undefined),
     [keeper, cellKey, index],
   );
-  return <View ref={cell} {...(view as ViewProps)} />;
+  const report = (event: LayoutChangeEvent): void => {
+    onLayout?.(event);
+    keeper?.rowMeasured(cellKey, index);
+  };
+  return <View ref={cell} onLayout={report} {...(view as ViewProps)} />;
 }

@@ -27,7 +27,8 @@ function aList(count, size) {
       keeper.contentResized(contentHeight());
     },
   };
-  for (let index = 0; index < count; index++)
+  for (let index = 0; index < count; index++) {
+    keeper.rowMeasured(`row ${index}`, index);
     keeper.addRow(`row ${index}`, index, {
       get offsetTop() {
         return index * rowHeight();
@@ -36,6 +37,7 @@ function aList(count, size) {
         return rowHeight();
       },
     });
+  }
   list.resize(size);
   return list;
 }
@@ -90,4 +92,12 @@ test('scrolling away from a revealed row is final', () => {
   list.scroll(120);
   list.resize({ width: 744, height: 260 });
   expect(list.offset).toBe(120);
+});
+
+test('a list heads for a row that is not drawn yet, unless it is too far to be worth the wait', () => {
+  const list = aList(30, { width: 744, height: 500 });
+  list.keeper.reveal({ key: 'row 3000', index: 3000 });
+  expect(list.offset).toBe(0);
+  list.keeper.reveal({ key: 'row 300', index: 300 });
+  expect(list.rowsAbove()).toBe(list.rowsAboveAtEnd());
 });
