@@ -1,13 +1,19 @@
 // Except for `doubleTap`, these need time to be held, so that a gap is exact on any machine.
 import { withTimeHeld } from './app';
 
-const ROUNDS = 2;
-const STORAGE_MS = 25;
+const ROUNDS = 4;
+const STORAGE_MS = 20;
 
 export async function middleOf(control) {
   await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Where a round button would be, if one took the place of the control's right end. */
+export async function farEndOf(control) {
+  const { x, y } = await middleOf(control);
+  return { x: x + (await control.boundingBox()).width / 2 - 26, y };
 }
 
 /** Storage answers in real time, and what it brings should be there for the next tap to hit. */

@@ -22,7 +22,7 @@ const journal = {
   dreams: [aDream()],
   moodEntries: [aMood(`${TODAY}T08:00:00+00:00`, 4)],
   values: [health],
-  tasks: ['One', 'Two', 'Three'].map((title) => aTask(health, { title, dueDate: TODAY })),
+  tasks: [...'ABCDEFGHIJKL'].map((title) => aTask(health, { title, dueDate: TODAY })),
 };
 
 /** What the user means by each control that it knows. It opens questions, but never says yes. */

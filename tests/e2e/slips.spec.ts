@@ -8,14 +8,15 @@ import {
   heading,
   listRow,
   openTab,
+  pickFile,
   resize,
   row,
   start,
   test,
   withTimeHeld,
 } from './app';
-import { doubleTap, middleOf, tapTwice } from './fingers';
-import { aDream, aHabit, aLog, aMood, aTask, aValue, dailyLogs } from '../support/records';
+import { doubleTap, farEndOf, middleOf, tapTwice } from './fingers';
+import { aBackup, aDream, aHabit, aLog, aMood, aTask, aValue, dailyLogs } from '../support/records';
 
 const TODAY = '2026-06-10';
 const [meditate, water] = [aHabit(), aHabit({ name: 'Water', target: 8 })];
@@ -76,6 +77,11 @@ for (const viewport of [
         await backOutOf(page, /^Delete/);
       }
 
+      await page.goto('/settings');
+      await pickFile(page, aBackup({ habits: [water] }));
+      await doubleTap(page, button(page, 'Replace'));
+      await button(page, 'Replace everything').click({ trial: true });
+
       const file = await exported(page);
       for (const list of Object.keys(journal))
         expect(idsOf(file[list])).toEqual(idsOf(journal[list]));
@@ -88,10 +94,7 @@ for (const viewport of [
         await tapTwice(page, button(page.getByTestId('toast'), 'Undo'));
       });
       // The first log brings a "+" to the chip's far end.
-      const { x, y, width, height } = await chip(page, others[0]).boundingBox();
-      await doubleTap(page, chip(page, others[0]), {
-        at: { x: x + width - 30, y: y + height / 2 },
-      });
+      await doubleTap(page, chip(page, others[0]), { at: await farEndOf(chip(page, others[0])) });
       await chip(page, water).click();
       await doubleTap(page, dialog(page).getByRole('button', { name: /^Undo/ }).first());
       await button(page, 'Close').click();
@@ -123,7 +126,7 @@ for (const viewport of [
       await openTab(page, 'Values');
       await button(page, 'Add value').click();
       await field(page, 'Name').fill('Health');
-      await doubleTap(page, button(page, 'Save'));
+      await doubleTap(page, button(page, 'Save'), { at: await farEndOf(button(page, 'Save')) });
       await expect(heading(page, 'Health')).toBeVisible();
       await expect(dialog(page)).toHaveCount(0);
     });
