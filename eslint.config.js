@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SOURCE = ['index.ts', 'index.web.ts', 'App.tsx', 'src/**/*.{ts,tsx}'];
+const SOURCE = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'];
 
 const STAYS_ON_DEVICE = 'Nothing may leave the device.';
 const NOT_ON_HERMES = 'Hermes lacks this, although Node and the types accept it.';

@@ -18,7 +18,7 @@ export interface Tap {
 export const useLastTap = create<{ tap?: Tap }>(() => ({}));
 
 /** A repeating control forgives only its own taps: one that has just come under the finger does not. */
-export function isSlip(earlier: Tap, tap: Tap): boolean {
+function isSlip(earlier: Tap, tap: Tap): boolean {
   if (tap.repeats && tap.control === earlier.control) return false;
   const distance = Math.hypot(tap.x - earlier.x, tap.y - earlier.y);
   return tap.at - earlier.at < SLIP.ms && distance < SLIP.points;
