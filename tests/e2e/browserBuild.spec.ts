@@ -38,11 +38,11 @@ test.describe(() => {
     const html = join(cwd, 'dist/index.html');
     writeFileSync(html, readFileSync(html, 'utf8').replace('<body', '<body data-build="next"'));
     execFileSync('node', [resolve('scripts/finish-web.mjs')], { cwd });
-    await page.evaluate(async () => {
-      const taken = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
-      await (await navigator.serviceWorker.ready).update();
-      await taken;
+    await page.addInitScript(() => {
+      navigator.serviceWorker.oncontrollerchange = () => (window.hasNewBuild = true);
     });
+    await page.reload();
+    await page.waitForFunction(() => window.hasNewBuild);
 
     server.kill();
     await once(server, 'exit');
