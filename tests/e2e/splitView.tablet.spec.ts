@@ -234,6 +234,8 @@ test('a keyboard moves in order, shows its focus, and stays inside a sheet', asy
   await page.keyboard.press('Enter');
   await expect(dialog(page)).toBeVisible();
   await page.keyboard.press('Tab');
+  await expect(button(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Tab');
   await expect(button(page, 'Previous day')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(chip(page, first)).toBeFocused();
