@@ -13,7 +13,7 @@ const preload = (pattern, attributes) =>
     .map((path) => `<link rel="preload" href="/${path}" ${attributes} />`);
 
 const additions = [
-  ...preload(/\/screens-\w+\.js$/, 'as="script"'),
+  ...preload(/\/app-\w+\.js$/, 'as="script"'),
   ...preload(/\.ttf$/, 'as="font" crossorigin'),
   // The app works without it, and registering fails whenever the server is out of reach.
   `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(console.warn))</script>`,

@@ -7,6 +7,7 @@ import { openFile } from './openFile';
 // a deadline would also pass while this page is merely slow to start.
 const LOCK_TRIES = 20;
 const PAUSE_MS = 100;
+const WARM_UP = `SELECT json_group_array(json_object('name', name)) FROM sqlite_schema ORDER BY rowid`;
 
 let isOwner = false;
 
@@ -49,11 +50,26 @@ const openInWorker = (): Promise<Connection> =>
  * Only one tab can hold the database file. Asking for a lock first tells a second tab why it cannot,
  * and keeps it from a failed open, which expo-sqlite's worker does not recover from.
  */
-export async function connect(): Promise<Connection> {
+async function lockAndOpen(): Promise<Connection> {
   for (let tries = 0; tries < LOCK_TRIES; tries++) {
     isOwner ||= await takeLock();
     if (isOwner) return openInWorker();
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
   }
   throw new StorageError('openElsewhere');
+}
+
+let ahead: Promise<Connection> | undefined;
+
+/** Starts the first connection before anything asks for it. That caller also gets its failure. */
+export function connectAhead(): void {
+  ahead = lockAndOpen();
+  // A worker's first query is slow: it compiles SQLite's code and reads the schema.
+  ahead.then((connection) => connection.execAsync(WARM_UP)).catch(() => undefined);
+}
+
+export function connect(): Promise<Connection> {
+  const connection = ahead ?? lockAndOpen();
+  ahead = undefined;
+  return connection;
 }
