@@ -7,8 +7,8 @@ const valuePath = `/values/${seeded.values[0].id}`;
 export const journal = {
   dreams: ['/dreams'],
   'dream filter': ['/dreams', press('Filter dreams')],
-  dream: [`/dreams/${seeded.dreams[3].id}`],
-  'dream editor': [`/dreams/${seeded.dreams[3].id}/edit`],
+  dream: [`/dreams/${seeded.dreams.at(-4).id}`],
+  'dream editor': [`/dreams/${seeded.dreams.at(-4).id}/edit`],
   insights: ['/dreams/insights'],
   mood: ['/mood'],
   'mood history': ['/mood/history', (page) => page.getByRole('radio', { name: 'Month' }).click()],

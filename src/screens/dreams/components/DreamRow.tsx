@@ -35,7 +35,7 @@ export const DreamRow = memo(function DreamRow({ dream, isSelected }: Props): Re
   return (
     <SwipeRowCard
       title={headline}
-      label={spoken(headline, day, ...emotions.map(emotionName), lucid && t('dreams.lucid'))}
+      label={spoken(headline, day, lucid && t('dreams.lucid'), ...emotions.map(emotionName))}
       isCurrent={isSelected}
       actions={dreamActions(id)}
       onPress={open}
