@@ -69,9 +69,10 @@ export function createRepository(database: Database): Repository {
       }),
 
     restore: (removed) =>
-      change([removed.table], async (tables) =>
-        applyChange(tables, await rowsToRestore(tables, removed), {}),
-      ),
+      change([removed.table], async (tables) => {
+        await applyChange(tables, await rowsToRestore(tables, removed), {});
+        await tables.moveTo(removed.table, removed.id, removed.place);
+      }),
 
     exportAll: (onProgress) => read((tables) => exportAll(tables, onProgress)),
     exportInPages: (onPage, onProgress) =>

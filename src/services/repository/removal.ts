@@ -18,7 +18,7 @@ export async function withDependants(
   for (const { list, field } of referencesTo(table))
     rows[list] = await tables.select(list, { where: { [field]: id } });
   if (table === 'dreams') rows.dreamDrafts = await tables.select('dreamDrafts', { where: { id } });
-  return { table, id, rows: rows as Rows };
+  return { table, id, place: await tables.placeOf(table, id), rows: rows as Rows };
 }
 
 /** Records that outlived the removal may have changed since, so they get back the link and nothing else. */

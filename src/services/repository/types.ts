@@ -35,6 +35,7 @@ export type Removals = { [Table in TableName]?: Where<Table> };
 export interface Removed {
   table: TableName;
   id: string;
+  place: number;
   rows: Rows;
 }
 
@@ -124,6 +125,9 @@ export interface Tables extends Reader {
   dayCounts(): Promise<CountsByHabit>;
   /** Brings the day counts in line with the logs, around the logs given or everywhere. */
   recount(around: readonly RowOf['habitLogs'][] | 'everything'): Promise<void>;
+  placeOf(table: TableName, id: string): Promise<number>;
+  /** Puts a row that was just saved again back where it stood. */
+  moveTo(table: TableName, id: string, place: number): Promise<void>;
   /** Whether the database itself finds nothing wrong with one table and its indexes, or with any. */
   isSound(table?: TableName): Promise<boolean>;
 }

@@ -39,6 +39,12 @@ export function memoryTables(contents: Contents, staged: Contents): Tables {
     ...memoryReader(contents),
     ...writer,
     stage: memoryStage(contents, staged, writer),
+    placeOf: async (table, id) => idsOf(contents[table]).indexOf(id) + 1,
+    async moveTo(table, id, place) {
+      const rows = contents[table].filter((row) => row.id !== id);
+      rows.splice(place - 1, 0, ...contents[table].filter((row) => row.id === id));
+      contents[table] = rows;
+    },
     isSound: async () => true,
     dayCounts: async () => countLogsByHabit(contents.habitLogs as RowOf['habitLogs'][]),
     // Counts are derived on each read here, so there is nothing to bring in line.

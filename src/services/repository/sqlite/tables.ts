@@ -1,6 +1,6 @@
 import type { TableName, Tables } from '../types';
 import { encodeRows, insertFromJson, quotedColumns } from './columns';
-import type { Connection } from './connection';
+import { queryResult, type Connection } from './connection';
 import { readDayCounts, recount } from './dayCountsTable';
 import { rowsWhere, sqliteReader, type View } from './reader';
 import { sqliteStage } from './stage';
@@ -28,6 +28,16 @@ export function sqliteTables(connection: Connection): Tables {
     async delete(table, where) {
       const { from, parameters } = rowsWhere(JOURNAL, table, where);
       await connection.runAsync(`DELETE ${from}`, parameters);
+    },
+
+    placeOf(table, id) {
+      const { from, parameters } = rowsWhere(JOURNAL, table, { id });
+      return queryResult(connection, `SELECT ifnull(max(rowid), 0) AS result ${from}`, parameters);
+    },
+
+    async moveTo(table, id, place) {
+      const sql = `UPDATE OR IGNORE main."${table}" SET rowid = ? WHERE id = (? ->> '$')`;
+      await connection.runAsync(sql, [place, JSON.stringify(id)]);
     },
 
     dayCounts: () => readDayCounts(connection),
