@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '.';
 import { createDeviceClock } from './clock/deviceClock';
+import { deviceConventions } from './clock/deviceConventions';
 import { deviceFiles } from './files/deviceFiles';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceJournalFile } from './journalFile/deviceJournalFile';
@@ -16,7 +17,7 @@ export function createDeviceServices(): Services {
     journalFile: deviceJournalFile,
     reminders: createDeviceReminders(),
     files: deviceFiles,
-    clock: createDeviceClock(),
+    clock: createDeviceClock(deviceConventions()),
     haptics: deviceHaptics,
     newId: randomUUID,
   };

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { requireNativeModule } from 'expo-modules-core';
 
-import { createDeviceClock } from '@/services/clock/deviceClock';
+import { deviceConventions } from '@/services/clock/deviceConventions';
 
 test.each([
   ['en', 'US', false, 1, { uses24Hours: false, isMonthFirst: true, weekStart: 'sun' }],
@@ -16,6 +16,6 @@ test.each([
       getLocales: () => [{ languageCode, regionCode }],
       getCalendars: () => [{ uses24hourClock, firstWeekday }],
     });
-    expect(createDeviceClock().conventions).toEqual(expected);
+    expect(deviceConventions()).toEqual(expected);
   },
 );

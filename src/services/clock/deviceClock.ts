@@ -1,6 +1,6 @@
+import type { Conventions } from '@/domain/conventions';
 import { MS_PER_MINUTE } from '@/domain/datetime';
 
-import { deviceConventions } from './deviceConventions';
 import type { Clock } from './types';
 
 function newFormatter(): Intl.DateTimeFormat {
@@ -16,11 +16,11 @@ function newFormatter(): Intl.DateTimeFormat {
 }
 
 /** On Hermes, `Date` keeps the time zone that the app started in; a new formatter sees the real one. */
-export function createDeviceClock(): Clock {
+export function createDeviceClock(conventions: Conventions): Clock {
   let formatter: Intl.DateTimeFormat | undefined;
 
   return {
-    conventions: deviceConventions(),
+    conventions,
     now: () => Date.now(),
     zone(instant) {
       const shown = (formatter ??= newFormatter()).format(instant).match(/\d+/g) ?? [];
