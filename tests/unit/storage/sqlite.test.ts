@@ -194,3 +194,9 @@ test.each([{ target: 32 }, { name: '' }, { period: 'yearly' }])(
     ).rejects.toThrow('CHECK constraint failed');
   },
 );
+
+test.each([-1, 253, 65_282])('a version of %i is damage, not a newer release', async (version) => {
+  const connection = sqliteConnection();
+  await connection.execAsync(`PRAGMA user_version = ${version}`);
+  await expect(repositoryOn(connection).settings()).rejects.toMatchObject({ failure: 'damaged' });
+});

@@ -185,6 +185,9 @@ CREATE INDEX settledDaysByHabit ON settledDays (habitId);
 /** Entry `n` takes a database from version `n` to `n + 1`. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [VERSION_1, VERSION_2];
 
+// No release will count further, so a higher version is a damaged header.
+const LAST_PLAUSIBLE_VERSION = 50;
+
 export async function migrate(
   connection: Connection,
   migrations: readonly string[] = MIGRATIONS,
@@ -193,6 +196,7 @@ export async function migrate(
     connection,
     'SELECT user_version AS result FROM pragma_user_version',
   );
+  if (version < 0 || version > LAST_PLAUSIBLE_VERSION) throw new StorageError('damaged');
   if (version > migrations.length) throw new StorageError('newerRelease');
   if (version === migrations.length) return;
   await inTransaction(connection, async () => {
