@@ -17,16 +17,14 @@ const withCount = (habitCase, date, count) => ({
 });
 
 /** Several habits, seen from one day. */
-const anyJournal = fc
-  .array(anyHabitCase, { minLength: 1, maxLength: 4 })
-  .map((cases) =>
-    cases.map((one, id) => ({
-      ...one,
-      habit: { ...one.habit, id },
-      today: cases[0].today,
-      weekStart: cases[0].weekStart,
-    })),
-  );
+const anyJournal = fc.array(anyHabitCase, { minLength: 1, maxLength: 4 }).map((cases) =>
+  cases.map((one, id) => ({
+    ...one,
+    habit: { ...one.habit, id },
+    today: cases[0].today,
+    weekStart: cases[0].weekStart,
+  })),
+);
 
 test("each day's tally, and what is left of it, match the plain rules", () => {
   fc.assert(
