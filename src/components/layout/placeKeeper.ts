@@ -133,7 +133,9 @@ export function createPlaceKeeper(scrollTo: (offset: number) => void): PlaceKeep
     scrolled(to, size, height) {
       // A browser reports a covered screen as empty.
       if (size.height === 0) return;
-      const isResized = !isNear(size.width, view.width) || !isNear(size.height, view.height);
+      // The user may scroll before the view's first size is reported.
+      const isResized =
+        view.height > 0 && (!isNear(size.width, view.width) || !isNear(size.height, view.height));
       const isMovedByRows = isHolding && offset > 0 && !isNear(height, contentHeight);
       const isOurs = isHolding && [offset, ...unreported].some((sent) => isNear(sent, to));
       if (!isOurs || isNear(to, offset)) unreported = [];

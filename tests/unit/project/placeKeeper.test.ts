@@ -101,3 +101,14 @@ test('a list heads for a row that is not drawn yet, unless it is too far to be w
   list.keeper.reveal({ key: 'row 300', index: 300 });
   expect(list.rowsAbove()).toBe(list.rowsAboveAtEnd());
 });
+
+test('a scroll that comes before the first layout is kept', () => {
+  const scrolls = [];
+  const keeper = createPlaceKeeper((to) => scrolls.push(to));
+  const size = { width: 350, height: 700 };
+  keeper.goToTop();
+  keeper.scrolled(400, size, 3000);
+  keeper.viewResized(size);
+  keeper.contentResized(3000);
+  expect(scrolls).toEqual([]);
+});
