@@ -50,6 +50,7 @@ test('an untouched form follows the clock, and holds the time of its first chang
   await date(page).fill('2026-06-10');
   await page.clock.fastForward('24:00:00');
   await save(page);
+  await expect(button(page, 'Edit')).toBeVisible();
 
   await openTab(page, 'Mood');
   await button(page, 'Add mood').click();

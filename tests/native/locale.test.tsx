@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { requireNativeModule } from 'expo-modules-core';
 
 import { deviceConventions } from '@/services/clock/deviceConventions';
+
+import { nativeModule } from './nativeModules';
 
 test.each([
   ['en', 'US', false, 1, { uses24Hours: false, isMonthFirst: true, weekStart: 'sun' }],
@@ -12,7 +13,7 @@ test.each([
 ])(
   'a device set to %s, %s, 24 hours %s and weekday %i',
   (languageCode, regionCode, uses24hourClock, firstWeekday, expected) => {
-    Object.assign(requireNativeModule('ExpoLocalization'), {
+    Object.assign(nativeModule('ExpoLocalization'), {
       getLocales: () => [{ languageCode, regionCode }],
       getCalendars: () => [{ uses24hourClock, firstWeekday }],
     });

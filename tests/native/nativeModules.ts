@@ -2,7 +2,7 @@
 import { jest } from '@jest/globals';
 
 const FILLED_IN_BY_TESTS =
-  /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion|EscapeKey|WindowControls/;
+  /Notification|Sharing|DocumentPicker|Haptics|SQLite|BackupExclusion|EscapeKey|WindowControls|Localization/;
 const modules = {};
 
 export const nativeModule = (name) =>
@@ -25,3 +25,4 @@ function requireNativeModule(name) {
 Object.assign(core, { requireNativeModule, requireOptionalNativeModule: requireNativeModule });
 stub('NotificationsServerRegistrationModule', 'getRegistrationInfoAsync', null);
 stub('WindowControls', 'topInset', 0);
+nativeModule('ExpoLocalization').getLocales = () => [{ languageCode: 'en', regionCode: 'US' }];
