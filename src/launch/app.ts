@@ -6,6 +6,7 @@ import { installServices } from '@/services';
 import { createDeviceServices } from '@/services/deviceServices';
 
 import { App } from '../../App';
+import './firstScreen';
 
 void preventAutoHideAsync();
 installServices(createDeviceServices());
