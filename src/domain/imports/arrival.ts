@@ -42,11 +42,9 @@ interface Move {
 }
 
 function newLogs({ home, ids, removedIds }: Move, days: DayEntry[]): Arrival['logs'] {
+  const wasUndone = (day: Day): boolean => removedIds.size > 0 && removedIds.has(ids.log(day));
   return days
-    .filter(
-      ([day, { count }]) =>
-        count > 0 && countOn(home.counts, day) === 0 && !removedIds.has(ids.log(day)),
-    )
+    .filter(([day, { count }]) => count > 0 && countOn(home.counts, day) === 0 && !wasUndone(day))
     .map(([day, { count }]) => [day, Math.min(count, MAX_LOG_COUNT)]);
 }
 

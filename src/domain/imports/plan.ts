@@ -1,4 +1,5 @@
-import { dateOf, type IsoDateTime } from '../datetime';
+import { toIsoDate, type Day } from '../calendar';
+import type { IsoDateTime } from '../datetime';
 import { arrivalAt, type Arrival, type Home } from './arrival';
 import { newHabitId } from './ids';
 import { createNamer, nameKey } from './names';
@@ -7,7 +8,7 @@ import type { TrackedHabit, Tracker } from './tracker';
 import { NO_COUNTS } from '../habits/dayCounts';
 import type { Viewpoint } from '../habits/history';
 import { emptyLists, type Lists } from '../records/journal';
-import type { Habit } from '../records/types';
+import type { Habit, HabitLog } from '../records/types';
 
 /** The journal that a tracker's habits move into. */
 export interface Destination {
@@ -77,21 +78,25 @@ export function planMove(
   });
 }
 
+type LogDates = Pick<HabitLog, 'date' | 'createdAt'>;
+
 export function recordsOf(plan: readonly PlannedHabit[]): Lists {
+  // Writing a date is slow, and every habit has much the same days.
+  const written = new Map<Day, LogDates>();
+  function datesOn(day: Day): LogDates {
+    let dates = written.get(day);
+    if (!dates) written.set(day, (dates = { date: toIsoDate(day), createdAt: noonOn(day) }));
+    return dates;
+  }
+
   const arrivals = plan.filter(({ isLeftOut }) => !isLeftOut).map(({ arrival }) => arrival);
   return {
     ...emptyLists(),
     habits: arrivals.filter(({ home }) => home.isNew).map(({ home }) => home.habit),
     habitLogs: arrivals.flatMap(({ home, ids, logs }) =>
       logs.map(([day, count]) => {
-        const createdAt = noonOn(day);
-        return {
-          id: ids.log(day),
-          habitId: home.habit.id,
-          date: dateOf(createdAt),
-          count,
-          createdAt,
-        };
+        const { date, createdAt } = datesOn(day);
+        return { id: ids.log(day), habitId: home.habit.id, date, count, createdAt };
       }),
     ),
     habitRests: arrivals.flatMap(({ rests }) => rests),

@@ -92,7 +92,7 @@ export function createRepository(database: Database): Repository {
     async mergeById(lists, zone, onProgress) {
       const staged = await stage(zone);
       try {
-        await staged.add(lists);
+        await staged.add(lists, stretch(onProgress, 0, 0.3));
         await staged.plan(stretch(onProgress, 0.3, 0.5));
         await staged.merge('usual', stretch(onProgress, 0.5, 1));
       } finally {

@@ -71,7 +71,7 @@ export interface Repository {
 
 /** A file that waits in a temporary database, so that neither it nor the journal has to fit in memory. */
 export interface StagedFile {
-  add(batch: Entries): Promise<void>;
+  add(batch: Entries, onProgress?: OnProgress): Promise<void>;
   firstRepeatedId(): Promise<RecordPlace | undefined>;
   plan(onProgress?: OnProgress): Promise<MergeFacts>;
   /** Follows the plan, and makes a new one only if the journal has changed since. */

@@ -1,7 +1,7 @@
 import type { RecordPlace } from '@/domain/backup/format';
-import { chunksOf } from '@/domain/collections';
+import { chunksOf, sum } from '@/domain/collections';
 import type { Zone } from '@/domain/datetime';
-import type { OnProgress } from '@/domain/progress';
+import { progressThrough, type OnProgress } from '@/domain/progress';
 import { ENTRY_LISTS, type Entries, type EntryList } from '@/domain/records/journal';
 
 import { failAs, StorageError } from '../errors';
@@ -19,10 +19,16 @@ interface Journal extends Pick<Database, 'read' | 'write'> {
   onMerged(): void;
 }
 
-async function addBatch(stage: Stage, batch: Entries): Promise<void> {
+async function addBatch(stage: Stage, batch: Entries, onProgress?: OnProgress): Promise<void> {
+  const advance = progressThrough(
+    sum(ENTRY_LISTS.map((list) => batch[list]?.length ?? 0)),
+    onProgress,
+  );
   for (const list of ENTRY_LISTS) {
-    for (const rows of chunksOf<RowOf[EntryList]>(batch[list] ?? [], ROWS_PER_BATCH))
+    for (const rows of chunksOf<RowOf[EntryList]>(batch[list] ?? [], ROWS_PER_BATCH)) {
       await stage.add(list, rows);
+      advance(rows.length);
+    }
   }
 }
 
@@ -68,7 +74,7 @@ export function createStaging(
     }
 
     const staged: StagedFile = {
-      add: (batch) => read(({ stage }) => addBatch(stage, batch)),
+      add: (batch, onProgress) => read(({ stage }) => addBatch(stage, batch, onProgress)),
       firstRepeatedId: () => read(({ stage }) => firstRepeatedId(stage)),
       async plan(onProgress) {
         const plan = await read((tables) => freshPlan(tables, onProgress));
