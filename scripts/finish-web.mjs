@@ -18,9 +18,10 @@ const additions = [
   // The app works without it, and registering fails whenever the server is out of reach.
   `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(console.warn))</script>`,
 ];
+// After the first script, which starts the database and so must not queue behind these.
 writeFileSync(
   PAGE,
-  readFileSync(PAGE, 'utf8').replace('</head>', `${additions.join('\n')}</head>`),
+  readFileSync(PAGE, 'utf8').replace('</body>', `${additions.join('\n')}</body>`),
 );
 
 const { warnings } = await generateSW({
