@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
@@ -12,6 +12,8 @@ import { dayAndMonth } from '@/i18n/dates';
 
 import { PlannedRow } from './PlannedRow';
 import { leftOutTexts, quoted } from './wording';
+
+const ROWS_DRAWN_FIRST = 8;
 
 interface Preview {
   readings: Reading[];
@@ -29,6 +31,7 @@ function MovePreviewSheet({
   const [answer, setAnswer] = useState(readings.length === 1 ? '0' : undefined);
   const [choices, setChoices] = useState<ReadonlyMap<string, Choice>>(new Map());
   const [wasRefused, setRefused] = useState(false);
+  const rowsDrawn = useDeferredValue(Infinity, ROWS_DRAWN_FIRST);
 
   const tracker = readings[Number(answer)]?.tracker;
   const plan = tracker ? planMove(tracker, destination, choices) : [];
@@ -68,7 +71,7 @@ function MovePreviewSheet({
       {leftOutTexts(tracker?.leftOut ?? []).map((text) => (
         <Note key={text} text={text} />
       ))}
-      {plan.map((planned) => {
+      {plan.slice(0, rowsDrawn).map((planned) => {
         const { key } = planned.tracked;
         return (
           <PlannedRow
