@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 
 import { deviceConventions } from '@/services/clock/deviceConventions';
 
-import { nativeModule } from './nativeModules';
+import { deviceSettings } from './nativeModules';
 
 test.each([
   ['en', 'US', false, 1, { uses24Hours: false, isMonthFirst: true, weekStart: 'sun' }],
@@ -13,10 +13,7 @@ test.each([
 ])(
   'a device set to %s, %s, 24 hours %s and weekday %i',
   (languageCode, regionCode, uses24hourClock, firstWeekday, expected) => {
-    Object.assign(nativeModule('ExpoLocalization'), {
-      getLocales: () => [{ languageCode, regionCode }],
-      getCalendars: () => [{ uses24hourClock, firstWeekday }],
-    });
+    Object.assign(deviceSettings, { languageCode, regionCode, uses24hourClock, firstWeekday });
     expect(deviceConventions()).toEqual(expected);
   },
 );

@@ -25,4 +25,10 @@ function requireNativeModule(name) {
 Object.assign(core, { requireNativeModule, requireOptionalNativeModule: requireNativeModule });
 stub('NotificationsServerRegistrationModule', 'getRegistrationInfoAsync', null);
 stub('WindowControls', 'topInset', 0);
-nativeModule('ExpoLocalization').getLocales = () => [{ languageCode: 'en', regionCode: 'US' }];
+
+// The library takes these two functions when it loads, so a test changes what they read.
+export const deviceSettings = { languageCode: 'en', regionCode: 'US' };
+Object.assign(nativeModule('ExpoLocalization'), {
+  getLocales: () => [deviceSettings],
+  getCalendars: () => [deviceSettings],
+});
