@@ -22,7 +22,7 @@ test('any two journals merge as previewed, and a repeat changes nothing', () =>
       await repository.replaceAll(device);
       await mergeAsPreviewed(repository, file);
     }),
-    { numRuns: 30 },
+    { numRuns: 200 },
   ));
 
 test('without field stamps, an older copy never overwrites a newer edit, and settings stay', () =>
@@ -60,7 +60,7 @@ test('without field stamps, an older copy never overwrites a newer edit, and set
         expect(labelsIn(result)).toEqual(labelsIn(isFromFile ? file : device));
       }
     }),
-    { numRuns: 40 },
+    { numRuns: 200 },
   ));
 
 test.each([

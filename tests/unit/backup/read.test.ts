@@ -254,7 +254,7 @@ test('brackets and quotes inside text do not count as nesting', async () => {
   );
 });
 
-test('each of 2,000 mutations imports whole or is refused clearly', async () => {
+test('each of 10,000 mutations imports whole or is refused clearly', async () => {
   const random = seededRandom(6);
   const oneOf = (items) => items[Math.floor(random() * items.length)];
   const oddValues = [
@@ -303,7 +303,7 @@ test('each of 2,000 mutations imports whole or is refused clearly', async () => 
   };
 
   let imported = 0;
-  for (let round = 0; round < 2000; round++) {
+  for (let round = 0; round < 10_000; round++) {
     const content = round % 3 === 0 ? withOddBytes() : withOddValue();
     const outcome = await checkBackup(fileOf(content))
       .then(async ({ inFile }) => ({ inFile, stored: await roundTrip(content) }))
@@ -318,6 +318,6 @@ test('each of 2,000 mutations imports whole or is refused clearly', async () => 
       imported++;
     }
   }
-  expect(imported).toBeGreaterThan(100);
-  expect(imported).toBeLessThan(1000);
+  expect(imported).toBeGreaterThan(500);
+  expect(imported).toBeLessThan(5000);
 }, 240_000);
